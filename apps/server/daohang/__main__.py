@@ -1,0 +1,3 @@
+from daohang.cli import cli
+
+cli(prog_name="python -m daohang")

@@ -1,0 +1,1 @@
+"""Shared, expiring copies of live feeds."""

@@ -1,0 +1,1 @@
+"""Replacement of static sources in PostgreSQL."""

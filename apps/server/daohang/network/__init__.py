@@ -1,0 +1,1 @@
+"""Rail stations and lines."""

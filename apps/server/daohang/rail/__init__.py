@@ -1,0 +1,1 @@
+"""Railways whose trains have numbers."""

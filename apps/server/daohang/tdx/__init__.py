@@ -1,0 +1,1 @@
+"""Transport to TDX, without domain knowledge."""

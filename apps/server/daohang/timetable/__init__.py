@@ -1,0 +1,1 @@
+"""The schedule model that every mode imports into."""

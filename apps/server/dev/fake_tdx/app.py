@@ -1,0 +1,68 @@
+"""Authentication and faults in front of each domain's feeds."""
+
+import asyncio
+from collections.abc import Awaitable, Callable
+from urllib.parse import parse_qsl
+
+from fastapi import FastAPI, Request, Response
+from fastapi.middleware.gzip import GZipMiddleware
+from fastapi.responses import JSONResponse, PlainTextResponse
+
+from daohang.tdx.client import TIMEOUT_SEC
+from daohang.tdx.token import TOKEN_PATH
+from dev.fake_tdx import thsr, tra
+from dev.fake_tdx.state import FakeState
+
+ROUTERS = (tra.router, thsr.router)
+
+CLIENT_ID = "daohang-dev"
+CLIENT_SECRET = "daohang-dev-secret"
+ACCESS_TOKEN = "daohang-dev-token"
+DELAY_SEC = 3
+
+
+async def issue_token(request: Request) -> JSONResponse:
+    form = dict(parse_qsl((await request.body()).decode()))
+    if (form.get("client_id"), form.get("client_secret")) != (CLIENT_ID, CLIENT_SECRET):
+        return JSONResponse({"error": "unauthorized_client"}, 400)
+    return JSONResponse(
+        {"access_token": ACCESS_TOKEN, "expires_in": 86_400, "token_type": "Bearer"}
+    )
+
+
+async def apply_fault(
+    request: Request, call_next: Callable[[Request], Awaitable[Response]]
+) -> Response:
+    state: FakeState = request.app.state.fake
+    path = request.url.path
+    state.request_counts[path] += 1
+    if path == TOKEN_PATH:
+        return await call_next(request)
+    if (
+        path.startswith("/api/")
+        and request.headers.get("Authorization") != f"Bearer {ACCESS_TOKEN}"
+    ):
+        return JSONResponse({"message": "invalid token"}, 401)
+    match state.get_fault(path):
+        case "serverError":
+            return PlainTextResponse("Internal Server Error", 500)
+        case "rateLimit":
+            return JSONResponse({"message": "API rate limit exceeded"}, 429)
+        case "emptyBody":
+            return JSONResponse([])
+        case "delay":
+            await asyncio.sleep(DELAY_SEC)
+        case "timeout":
+            await asyncio.sleep(TIMEOUT_SEC + DELAY_SEC)
+    return await call_next(request)
+
+
+def create_fake_tdx(state: FakeState) -> FastAPI:
+    app = FastAPI(openapi_url=None)
+    app.state.fake = state
+    app.middleware("http")(apply_fault)
+    app.add_middleware(GZipMiddleware, compresslevel=1)
+    app.post(TOKEN_PATH)(issue_token)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

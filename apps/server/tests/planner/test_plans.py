@@ -1,0 +1,95 @@
+from daohang.planner.plans import PlanQuery, find_plans
+from tests.builders import (
+    BANQIAO,
+    HSINCHU,
+    TAIPEI,
+    TAOYUAN,
+    TODAY,
+    TOMORROW,
+    YESTERDAY,
+    build_dataset,
+    build_overlay,
+    build_train,
+    parse_time,
+    report_call,
+    report_train,
+)
+
+FEEDER = build_train("1", (TAIPEI, "08:00"), (BANQIAO, "08:10"))
+CONNECTION = build_train("2", (BANQIAO, "08:15"), (HSINCHU, "09:00"))
+NEXT_CONNECTION = build_train("3", (BANQIAO, "08:45"), (HSINCHU, "09:30"))
+
+
+def plan_trip(trains, time, *reports, dates=(TODAY,), is_arrive_by=False):
+    dataset = build_dataset(*trains, dates=dates)
+    origin, destination = (dataset.timetable.stops[f"TRA:{stop}"] for stop in (TAIPEI, HSINCHU))
+    query = PlanQuery(origin, destination, parse_time(time), is_arrive_by)
+    return find_plans(dataset, build_overlay(dataset, *reports), query)
+
+
+def list_train_numbers(plans):
+    return [[leg.ride.train_no for leg in plan.legs] for plan in plans]
+
+
+def test_plan_takes_first_connection():
+    assert list_train_numbers(plan_trip([FEEDER, CONNECTION, NEXT_CONNECTION], "07:50")) == [
+        ["1", "2"]
+    ]
+
+
+def test_leg_reports_wait_at_transfer():
+    assert plan_trip([FEEDER, CONNECTION], "07:50")[0].legs[1].wait_min == 5
+
+
+def test_delay_that_breaks_transfer_takes_next_connection():
+    plans = plan_trip(
+        [FEEDER, CONNECTION, NEXT_CONNECTION], "07:50", report_train("1", TAIPEI, "07:50", 8)
+    )
+
+    assert list_train_numbers(plans) == [["1", "3"]]
+
+
+def test_cancelled_train_is_not_planned():
+    report = report_call("2", BANQIAO, "07:50", is_cancelled=True)
+
+    assert list_train_numbers(
+        plan_trip([FEEDER, CONNECTION, NEXT_CONNECTION], "07:50", report)
+    ) == [["1", "3"]]
+
+
+def test_transfer_that_gains_nothing_is_not_offered():
+    direct = build_train("4", (TAIPEI, "08:00"), (HSINCHU, "09:00"))
+
+    assert list_train_numbers(plan_trip([FEEDER, CONNECTION, direct], "07:50")) == [["4"]]
+
+
+def test_slower_direct_train_is_labelled_fewest_transfers():
+    direct = build_train("4", (TAIPEI, "08:01"), (HSINCHU, "09:25"))
+
+    plans = plan_trip([FEEDER, CONNECTION, direct], "07:50")
+
+    assert [plan.labels for plan in plans] == [["fastest"], ["fewestTransfers"]]
+
+
+def test_arrive_by_excludes_later_arrivals():
+    trains = [
+        build_train(hour, (TAIPEI, f"{hour}:00"), (HSINCHU, f"{hour}:50")) for hour in ("10", "11")
+    ]
+
+    assert list_train_numbers(plan_trip(trains, "11:49", is_arrive_by=True)) == [["10"]]
+
+
+def test_plan_boards_yesterdays_train_after_midnight():
+    train = build_train("149", ("0900", "23:40"), (TAIPEI, "00:30"), (HSINCHU, "01:30"))
+
+    assert plan_trip([train], "00:10", dates=[YESTERDAY])[0].legs[0].ride.service_date == YESTERDAY
+
+
+def test_plan_after_last_train_starts_tomorrow():
+    plans = plan_trip([FEEDER, CONNECTION], "23:00", dates=[TODAY, TOMORROW])
+
+    assert plans[0].depart_at.date() == TOMORROW
+
+
+def test_unreachable_destination_has_no_plans():
+    assert plan_trip([build_train("1", (TAIPEI, "08:00"), (TAOYUAN, "08:30"))], "07:50") == []
