@@ -43,9 +43,9 @@ def simplify_coordinates(coordinates: Coordinates, tolerance_m: float) -> Coordi
     return np.asarray(shapely.get_coordinates(line))
 
 
-def round_coordinates(coordinates: Coordinates) -> list[tuple[float, float]]:
+def round_coordinates(coordinates: Coordinates) -> list[list[float]]:
     """Round to five decimals, about 1 m, for a response."""
-    return [(lon, lat) for lon, lat in coordinates.round(5).tolist()]
+    return list(coordinates.round(5).tolist())
 
 
 class Polyline:

@@ -10,6 +10,8 @@ from daohang.clock import TAIPEI
 
 LiveStatus = Literal["live", "unavailable", "notProvided"]
 
+Geometry = Annotated[list[list[float]], Field(description="[lon, lat] pairs, as in GeoJSON.")]
+
 MAX_ID_LENGTH = 64
 
 # The bounds keep time zone conversion from overflowing.

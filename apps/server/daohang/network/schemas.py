@@ -1,6 +1,6 @@
 from pydantic import Field
 
-from daohang.schemas import Schema
+from daohang.schemas import Geometry, Schema
 from daohang.timetable.enums import Operator
 from daohang.timetable.schemas import StopName
 
@@ -26,7 +26,7 @@ class Line(Schema):
     name_en: str
     color_hex: str
     station_ids: list[str]
-    geometry: list[tuple[float, float]] = Field(description="(lon, lat) pairs.")
+    geometry: Geometry
 
 
 class Network(Schema):

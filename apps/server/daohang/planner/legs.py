@@ -60,7 +60,7 @@ def build_walk_leg(start: Stop, interchange: Interchange, depart_at: int) -> Leg
             describe_leg_stop(start, depart_at, depart_at),
             describe_leg_stop(end, arrive_at, arrive_at),
         ],
-        geometry=[(start.lon, start.lat), (end.lon, end.lat)],
+        geometry=[[start.lon, start.lat], [end.lon, end.lat]],
         ride=None,
     )
 

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from daohang.schemas import LatLon, LiveResponse, Schema
+from daohang.schemas import Geometry, LatLon, LiveResponse, Schema
 from daohang.timetable.overlay import CallStatus
 from daohang.timetable.schemas import RouteSummary, StopName
 
@@ -41,7 +41,7 @@ class Leg(Schema):
     wait_min: int = Field(description="The wait between the previous leg and this one.")
     distance_m: int
     stops: list[LegStop] = Field(description="Both ends, and each stop between them.")
-    geometry: list[tuple[float, float]] = Field(description="(lon, lat) pairs.")
+    geometry: Geometry
     ride: LegRide | None = Field(description="Null for a walk, scooter or car leg.")
 
 

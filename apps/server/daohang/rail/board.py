@@ -30,6 +30,7 @@ def build_board(
         **dict(overlay.describe_source()),
         station=station,
         directions=list_directions(timetable, stop),
+        rows_per_direction=ROWS_PER_DIRECTION,
         departures=list_rows(departures, lambda call: call.departure_at, overlay, start_at),
         arrivals=list_rows(arrivals, lambda call: call.arrival_at, overlay, start_at),
     )

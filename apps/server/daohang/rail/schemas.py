@@ -51,6 +51,7 @@ class BoardDirection(Schema):
 class RailBoard(LiveResponse):
     station: Station
     directions: list[BoardDirection]
+    rows_per_direction: int = Field(description="The most rows that a direction has in each list.")
     departures: list[TrainDeparture]
     arrivals: list[TrainDeparture]
 

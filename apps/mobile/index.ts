@@ -1,0 +1,4 @@
+import { registerApp } from './src/app/registerApp';
+import { createNativeServices } from './src/native/createNativeServices';
+
+registerApp(createNativeServices());

@@ -1,0 +1,30 @@
+/** How each type of favourite is shown and opened. */
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+
+import { OperatorBadge } from '../../components/LineBadge';
+import type { AppNavigation } from '../../navigation/screens';
+import { StationTile } from '../rail/StationTile';
+import type { Favorite } from './store';
+
+interface FavoriteView {
+  badge: ReactElement;
+  subtitle: string | undefined;
+  tile: ReactElement;
+  open: () => void;
+}
+
+export function describeFavorite(
+  t: TFunction,
+  navigation: AppNavigation,
+  favorite: Favorite,
+): FavoriteView {
+  const { refId: stopId, direction } = favorite;
+  const open = (): void => navigation.navigate('RailBoard', { stopId, direction });
+  return {
+    badge: <OperatorBadge operator={favorite.operator} />,
+    subtitle: direction && t(`rail.directions.${direction}`),
+    tile: <StationTile target={favorite} onPress={open} />,
+    open,
+  };
+}

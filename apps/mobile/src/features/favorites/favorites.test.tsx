@@ -1,0 +1,72 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { HSINCHU, TAIPEI } from '../../../test/builders';
+import { buildBoard, buildDeparture } from '../../../test/railBuilders';
+import { renderApp } from '../../../test/renderApp';
+import { addFavorite, useFavorites } from './store';
+
+function saveStations(...names) {
+  for (const { stopId, nameZh, nameEn } of names) {
+    addFavorite({ type: 'station', refId: stopId, operator: 'TRA', nameZh, nameEn });
+  }
+}
+
+const listSavedNames = () => useFavorites.getState().favorites.map(({ nameEn }) => nameEn);
+
+test("a board's star puts its next departure on Home", async () => {
+  await renderApp('stations/TRA:1000', { routes: { '/boards/tra/1000': buildBoard() } });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Add to favourites' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByText('Local 123 to Hsinchu')).toBeOnTheScreen();
+});
+
+test('a card skips a cancelled train', async () => {
+  saveStations(TAIPEI);
+  const departures = [
+    buildDeparture('08:05', { trainNo: '1', status: 'cancelled' }),
+    buildDeparture('08:10'),
+  ];
+
+  await renderApp('', { routes: { '/boards/tra/1000': buildBoard({ departures }) } });
+
+  expect(await screen.findByText('08:10')).toBeOnTheScreen();
+});
+
+test('a station that has vanished reads as no longer served', async () => {
+  saveStations(TAIPEI);
+
+  await renderApp('');
+
+  expect(await screen.findByText('No longer served')).toBeOnTheScreen();
+});
+
+test('Delete removes a favourite', async () => {
+  saveStations(TAIPEI, HSINCHU);
+  await renderApp('favorites');
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Delete Taipei' }));
+
+  expect(listSavedNames()).toEqual(['Hsinchu']);
+});
+
+test('Undo restores a favourite at its index', async () => {
+  saveStations(TAIPEI, HSINCHU);
+  await renderApp('favorites');
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Delete Taipei' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Undo' }));
+
+  expect(listSavedNames()).toEqual(['Taipei', 'Hsinchu']);
+});
+
+test('a screen reader can reorder favourites', async () => {
+  saveStations(TAIPEI, HSINCHU);
+  await renderApp('favorites');
+
+  const handle = await screen.findByRole('button', { name: 'Reorder Hsinchu' });
+  await fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } });
+
+  expect(listSavedNames()).toEqual(['Hsinchu', 'Taipei']);
+});

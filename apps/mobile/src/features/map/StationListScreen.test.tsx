@@ -1,0 +1,9 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '../../../test/renderApp';
+
+test('stations are listed under their line', async () => {
+  await renderApp('map');
+
+  expect(await screen.findByRole('heading', { name: 'Western Line' })).toBeOnTheScreen();
+});

@@ -1,0 +1,75 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { buildStation, HSINCHU } from '../../../test/builders';
+import { buildErrorResponse } from '../../../test/fakeApi';
+import { buildLeg, buildPlan, buildPlanResults } from '../../../test/planBuilders';
+import { renderApp } from '../../../test/renderApp';
+
+const PLAN_LINK = 'plan?origin=TRA:1000&destination=TRA:1210';
+
+const openPlanner = (results = buildPlanResults(), device = {}) =>
+  renderApp(PLAN_LINK, { routes: { '/plans': results }, device });
+const getLastPlanParams = (api) =>
+  api.requests.findLast((url) => url.pathname === '/plans').searchParams;
+
+test('choosing the second endpoint shows options', async () => {
+  const routes = { '/search': { stations: [buildStation(HSINCHU)] }, '/plans': buildPlanResults() };
+  await renderApp('plan?origin=TRA:1000', { routes });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'To' }));
+  await fireEvent.changeText(await screen.findByRole('searchbox'), 'hsinchu');
+  await userEvent.press(await screen.findByRole('button', { name: 'Hsinchu, TRA' }));
+
+  expect(await screen.findByText('08:10 – 09:20')).toBeOnTheScreen();
+});
+
+test('Swap reverses the request', async () => {
+  const api = await openPlanner();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Swap start and destination' }));
+
+  expect(getLastPlanParams(api).get('origin')).toBe('TRA:1210');
+});
+
+test('an arrival time is sent in Taipei time', async () => {
+  const api = await openPlanner();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Leave now' }));
+  await userEvent.press(await screen.findByRole('tab', { name: 'Arrive by' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Later time' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Done' }));
+
+  expect(getLastPlanParams(api).get('arriveBy')).toBe('2027-03-08T08:30:00+08:00');
+});
+
+test('the timeline shows the wait at a transfer', async () => {
+  await openPlanner(
+    buildPlanResults([
+      buildPlan([buildLeg('08:10', '08:30'), buildLeg('08:37', '09:20', { waitMin: 7 })]),
+    ]),
+  );
+
+  await userEvent.press(await screen.findByText('08:10 – 09:20'));
+
+  expect(await screen.findByText('Wait 7 min')).toBeOnTheScreen();
+});
+
+test('a plan that is no longer offered says so', async () => {
+  await renderApp('plans/gone?origin=TRA:1000&destination=TRA:1210', {
+    routes: { '/plans': buildPlanResults() },
+  });
+
+  expect(await screen.findByText('This plan no longer works')).toBeOnTheScreen();
+});
+
+test('a date outside the timetable is explained', async () => {
+  await openPlanner(() => buildErrorResponse(422, 'dateOutOfRange'));
+
+  expect(await screen.findByText('No timetable for this date yet')).toBeOnTheScreen();
+});
+
+test('offline, the planner is disabled with a message', async () => {
+  await openPlanner(buildPlanResults(), { isConnected: false });
+
+  expect(await screen.findByText('Planning needs a connection')).toBeOnTheScreen();
+});

@@ -1,0 +1,20 @@
+import { defineScreen } from '../../navigation/screens';
+import type { TrainKey } from './queries';
+import { RailBoardScreen } from './RailBoardScreen';
+import { TrainDetailScreen } from './TrainDetailScreen';
+
+declare module '../../navigation/screens' {
+  interface ScreenParams {
+    RailBoard: { stopId: string; direction?: string; startTime?: string };
+    /** `stopIndex` is the rider's stop, which the screen counts down to. */
+    TrainDetail: TrainKey & { stopIndex?: number | string };
+  }
+}
+
+export const railScreens = [
+  defineScreen('RailBoard', RailBoardScreen, { path: 'stations/:stopId' }),
+  defineScreen('TrainDetail', TrainDetailScreen, {
+    path: 'trains/:operator/:trainNo',
+    hidesTabBar: true,
+  }),
+];

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '../../api/client';
+import { OperatorBadge } from '../../components/LineBadge';
+import { ListRow } from '../../components/ListRow';
+import { formatDistance } from '../../geo/distance';
+import { getName, getOtherName, joinDetails, joinPhrases } from '../../i18n/names';
+
+export type StationSummary = Schemas['InterchangeStation'];
+
+interface Props {
+  station: StationSummary;
+  distanceM?: number;
+  onPress: () => void;
+}
+
+export function StationRow({ station, distanceM, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const name = getName(t, station);
+  const distance = distanceM !== undefined && formatDistance(t, distanceM);
+  return (
+    <ListRow
+      leading={<OperatorBadge operator={station.operator} />}
+      title={name}
+      subtitle={joinDetails(t, [getOtherName(t, station), distance])}
+      accessibilityLabel={joinPhrases(t, [
+        name,
+        t(`common.operators.${station.operator}`),
+        distance,
+      ])}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,8 @@
+import type { location as source } from '../zh-Hant/location';
+
+export const location: typeof source = {
+  title: 'See what’s leaving near you',
+  body: 'Allow location, or search for a stop instead.',
+  allow: 'Allow location',
+  openSettings: 'Open settings',
+};

@@ -1,0 +1,50 @@
+import type { rail as source } from '../zh-Hant/rail';
+
+export const rail: typeof source = {
+  departures: 'Departures',
+  arrivals: 'Arrivals',
+  listKind: 'Show',
+  platform: 'Platform {{platform}}',
+  trainToward: '{{train}} to {{name}}',
+  nextDeparture: 'Then {{time}}',
+  directions: {
+    clockwise: 'Clockwise',
+    counterclockwise: 'Anticlockwise',
+    southbound: 'Southbound',
+    northbound: 'Northbound',
+  },
+  directionToward: 'Via {{name}}',
+  via: {
+    mountain: 'Mountain line',
+    coast: 'Coast line',
+    chengzhui: 'Chengzhui line',
+  },
+  laterTrains: 'Later trains',
+  backToNow: 'Back to now',
+  serviceEnded: 'No more trains today',
+  noTrains: {
+    title: 'No trains',
+    body: 'No matching train in the next 24 hours.',
+  },
+  train: {
+    title: 'Train {{trainNo}}',
+    departsIn: 'Leaves {{name}} in',
+    arrivesIn: 'Reaches {{name}} in',
+    departsAt: 'Leaves {{name}} at',
+    arrivesAt: 'Reaches {{name}} at',
+    atStation: 'At {{name}}',
+    reported: 'Reported',
+    estimated: 'Estimated',
+    notStarted: 'Not started',
+    finished: 'Arrived at {{name}}',
+    cancelled: 'This train is cancelled',
+    skipsStation: 'Cancelled at {{name}}',
+    arrival: 'Arrives {{time}}',
+    passed: 'passed',
+    notRunning: {
+      title: 'This train doesn’t run on this date',
+      body: 'Find another train on the station’s board.',
+    },
+  },
+  from: 'From {{name}}',
+};

@@ -1,0 +1,6 @@
+export const location = {
+  title: '看看附近有什麼車',
+  body: '允許定位，或直接搜尋站名。',
+  allow: '允許定位',
+  openSettings: '前往系統設定',
+};

@@ -1,0 +1,23 @@
+export const time = {
+  dateFormat: 'M月D日',
+  today: '今天',
+  tomorrow: '明天',
+  yesterday: '昨天',
+  minuteUnit: '分',
+  minutes: '{{minutes}} 分',
+  hours: '{{hours}} 小時',
+  hoursMinutes: '{{hours}} 小時 {{minutes}} 分',
+  inMinutes_one: '{{count}} 分鐘後',
+  inMinutes_other: '{{count}} 分鐘後',
+  now: '即將出發',
+  weekdays: {
+    sun: '週日',
+    mon: '週一',
+    tue: '週二',
+    wed: '週三',
+    thu: '週四',
+    fri: '週五',
+    sat: '週六',
+  },
+  date: '{{date}} {{weekday}}',
+};

@@ -1,0 +1,26 @@
+import { createContext, use, type ComponentType } from 'react';
+
+import type { Clock } from './clock';
+import type { Connectivity } from './connectivity';
+import type { DatePickerProps } from './datePicker';
+import type { Haptics } from './haptics';
+import type { LocationService } from './location';
+
+/** Everything that differs between production, development and tests. */
+export interface Services {
+  apiUrl: string;
+  fetch: (request: Request) => Promise<Response>;
+  clock: Clock;
+  connectivity: Connectivity;
+  location: LocationService;
+  haptics: Haptics;
+  DatePicker: ComponentType<DatePickerProps>;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext provider');
+  return services;
+}

@@ -1,0 +1,3 @@
+import { captureScene } from './capture';
+
+captureScene('station-list', { path: '/map' });
