@@ -10,7 +10,7 @@ export default defineConfig({
   testDir: 'e2e',
   // The tests share one server clock.
   workers: 1,
-  timeout: 120_000,
+  timeout: 90_000,
   expect: { timeout: 15_000 },
   forbidOnly: !!process.env.CI,
   reporter: 'list',

@@ -5,15 +5,19 @@ test('a dragged favourite keeps its index after a restart', async ({ page }) => 
   await seedStores(page, { favorites: { favorites: STATION_FAVORITES.slice(0, 2) } });
   await page.goto('/favorites');
   const handles = page.getByRole('button', { name: /^Reorder/ });
-  await handles.first().hover();
-  const box = await handles.last().boundingBox();
 
-  await page.mouse.down();
+  // A drag starts only after the list has measured itself and the row has lifted.
   await expect(async () => {
-    await page.mouse.move(box.x + 20, box.y + 20, { steps: 5 });
-    await page.mouse.move(box.x + 20, box.y + 60, { steps: 5 });
-    expect((await handles.last().boundingBox()).y).toBeLessThan(box.y - 30);
+    await page.mouse.up();
+    await handles.first().hover();
+    await page.mouse.down();
+    await expect
+      .poll(async () => (await handles.first().boundingBox()).width, { timeout: 2000 })
+      .toBeGreaterThan(44);
   }).toPass();
+  const target = await handles.last().boundingBox();
+  await page.mouse.move(target.x + 20, target.y + 55, { steps: 15 });
+  await expect.poll(async () => (await handles.last().boundingBox()).y).toBeLessThan(target.y - 30);
   await page.mouse.up();
   await page.waitForFunction(
     () => JSON.parse(localStorage['daohang.favorites']).state.favorites[0].id === '2',

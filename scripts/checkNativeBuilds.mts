@@ -13,9 +13,10 @@ function runInApp(command: string, ...commandArguments: string[]): void {
 function checkBundle(platform: string): void {
   const [bundlePath] = globSync(`${APP_DIRECTORY}/dist/_expo/static/js/${platform}/*.js`);
   assert(bundlePath, `expo export wrote no ${platform} bundle`);
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
-    sources: string[];
+  const { sections } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
+    sections: { map: { sources: string[] } }[];
   };
+  const sources = sections.flatMap(({ map }) => map.sources);
   const ownSources = sources.filter((source) => !source.includes('node_modules'));
   assert(
     ownSources.some((source) => source.includes('src/native/')),
