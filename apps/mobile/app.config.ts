@@ -1,4 +1,11 @@
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
+
+import { withBooking } from './plugins/withBooking';
+import { withMaps } from './plugins/withMaps';
+import { withSystemFeatures } from './plugins/withSystemFeatures';
+import { withTracking } from './plugins/withTracking';
 
 const APPLICATION_ID = 'tw.daohang.app';
 const BRAND_COLOR = '#0E5A9E';
@@ -30,10 +37,6 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-localization', { supportedLocales: ['zh-Hant', 'en'] }],
     [
-      'expo-location',
-      { locationWhenInUsePermission: 'Daohang uses your location to show stops near you.' },
-    ],
-    [
       'expo-splash-screen',
       {
         image: './assets/splash-icon.png',
@@ -46,4 +49,7 @@ const config: ExpoConfig = {
   extra: { apiUrl: process.env.API_URL || 'http://localhost:8000' },
 };
 
-export default config;
+export default [withMaps, withBooking, withTracking, withSystemFeatures].reduce(
+  (result, applyPlugin) => applyPlugin(result),
+  config,
+);

@@ -6,6 +6,7 @@ import { Linking } from 'react-native';
 import { createFakeServices } from '../dev/fakes/createFakeServices';
 import { INITIAL_DEV_STATE, useDevState, type DevState } from '../dev/fakes/devState';
 import { App } from '../src/app/App';
+import { startControllers } from '../src/app/startControllers';
 import { dismissMessage } from '../src/components/MessageBar';
 import { createClock } from '../src/services/clock';
 import type { Services } from '../src/services/services';
@@ -18,6 +19,15 @@ interface Options {
   device?: Partial<DevState>;
   services?: Partial<Services>;
 }
+
+let startup: Promise<() => void> | undefined;
+
+async function stopControllers() {
+  (await startup)?.();
+  startup = undefined;
+}
+
+afterEach(stopControllers);
 
 beforeEach(async () => {
   jest.setSystemTime(new Date(toTime('08:00')));
@@ -33,9 +43,10 @@ export async function renderApp(path: string, { routes = {}, device, services }:
   useDevState.setState({ ...INITIAL_DEV_STATE, ...device });
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`daohang://${path}`);
   const fakeServices = createFakeServices('http://127.0.0.1', api.fetch);
-  await render(
-    <App services={{ ...fakeServices, clock: createClock(() => Date.now()), ...services }} />,
-  );
+  const allServices = { ...fakeServices, clock: createClock(() => Date.now()), ...services };
+  await stopControllers();
+  startup = startControllers(allServices);
+  await render(<App services={allServices} startup={startup} />);
   await advanceTime(100);
   return api;
 }

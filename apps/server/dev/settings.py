@@ -28,4 +28,8 @@ def create_fake_settings(database_url: str, fake_url: str) -> Settings:
         tdx_base_url=HttpUrl(fake_url),
         tdx_requests_per_second=1000,
         timetable_day_count=7,
+        speed_camera_url=HttpUrl(f"{fake_url}/open-data/speed-cameras.csv"),
+        taipei_metro_base_url=HttpUrl(fake_url),
+        taipei_metro_username=CLIENT_ID,
+        taipei_metro_password=SecretStr(CLIENT_SECRET),
     )

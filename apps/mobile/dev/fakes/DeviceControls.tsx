@@ -1,6 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { DrivingControls } from './DrivingControls';
+import { PremiumControls } from './PremiumControls';
+import { TrackingControls } from './TrackingControls';
 import { DevChoice } from './DevChoice';
 import { POSITIONS, useDevState, type DevState } from './devState';
 
@@ -34,6 +37,9 @@ export function DeviceControls(): ReactElement {
         selected={POSITION_NAMES.find((name) => POSITIONS[name].lat === state.position.lat)}
         onSelect={(name) => changeLocation({ position: POSITIONS[name] })}
       />
+      <TrackingControls />
+      <DrivingControls />
+      <PremiumControls />
     </>
   );
 }

@@ -1,5 +1,11 @@
 import type { PermissionStatus } from '../../src/services/location';
 import type { Services } from '../../src/services/services';
+import { createFakeBookingServices } from './bookingServices';
+import { createFakeMapServices } from './mapServices';
+import { createFakeTrackingServices } from './trackingServices';
+import { createFakeFreewayServices } from './freewayServices';
+import { createFakePremiumServices } from './premiumServices';
+import { createFakeSystemServices } from './systemServices';
 import { devClock } from './devServer';
 import { useDevState } from './devState';
 import { FakeDatePicker } from './FakeDatePicker';
@@ -35,5 +41,11 @@ export function createFakeServices(
     },
     haptics: { play: () => undefined },
     DatePicker: FakeDatePicker,
+    ...createFakeBookingServices(),
+    ...createFakeMapServices(),
+    ...createFakeTrackingServices(),
+    ...createFakeFreewayServices(),
+    ...createFakePremiumServices(),
+    ...createFakeSystemServices(),
   };
 }

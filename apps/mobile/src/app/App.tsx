@@ -17,7 +17,6 @@ import { createPersistOptions, createQueryClient } from '../api/queryClient';
 import { useQueryLifecycle } from '../api/useQueryLifecycle';
 import { MessageBar } from '../components/MessageBar';
 import { ServicesContext, type Services } from '../services/services';
-import { hydrateStores } from '../storage/persistedStore';
 import { CrashScreen } from './CrashScreen';
 import { Navigator } from './Navigator';
 import { PreferencesProvider } from './PreferencesProvider';
@@ -25,21 +24,23 @@ import { useWriteFailureMessage } from './useWriteFailureMessage';
 
 interface Props {
   services: Services;
+  /** The splash screen stays until this settles. */
+  startup: Promise<unknown>;
   Wrapper?: ComponentType<PropsWithChildren>;
 }
 
-export function App({ services, Wrapper = Fragment }: Props): ReactElement | null {
+export function App({ services, startup, Wrapper = Fragment }: Props): ReactElement | null {
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(createPersistOptions);
   const [isHydrated, setIsHydrated] = useState(false);
   useQueryLifecycle(services.connectivity);
   useWriteFailureMessage();
   useEffect(() => {
-    void hydrateStores().finally(() => {
+    void startup.finally(() => {
       setIsHydrated(true);
       SplashScreen.hide();
     });
-  }, []);
+  }, [startup]);
   if (!isHydrated) return null;
 
   return (

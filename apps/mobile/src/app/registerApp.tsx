@@ -4,9 +4,11 @@ import type { ComponentType, PropsWithChildren } from 'react';
 
 import type { Services } from '../services/services';
 import { App } from './App';
+import { startControllers } from './startControllers';
 
 /** Starts the app. `Wrapper` renders inside the providers and around the navigator. */
 export function registerApp(services: Services, Wrapper?: ComponentType<PropsWithChildren>): void {
   void SplashScreen.preventAutoHideAsync();
-  registerRootComponent(() => <App services={services} Wrapper={Wrapper} />);
+  const startup = startControllers(services);
+  registerRootComponent(() => <App services={services} startup={startup} Wrapper={Wrapper} />);
 }

@@ -5,13 +5,22 @@ import Menu from 'lucide-react-native/icons/menu';
 import Route from 'lucide-react-native/icons/route';
 import Star from 'lucide-react-native/icons/star';
 
+import { alertsScreens } from '../features/alerts/screens';
+import { bikesScreens } from '../features/bikes/screens';
+import { busScreens } from '../features/bus/screens';
 import { favoritesScreens } from '../features/favorites/screens';
+import { freewayScreens } from '../features/freeway/screens';
+import { historyScreens } from '../features/history/screens';
 import { homeScreens } from '../features/home/screens';
 import { mapScreens } from '../features/map/screens';
 import { plannerScreens } from '../features/planner/screens';
+import { premiumScreens } from '../features/premium/screens';
 import { railScreens } from '../features/rail/screens';
 import { searchScreens } from '../features/search/screens';
 import { settingsScreens } from '../features/settings/screens';
+import { shortcutsScreens } from '../features/shortcuts/screens';
+import { stationPairsScreens } from '../features/stationPairs/screens';
+import { trackingScreens } from '../features/tracking/screens';
 import type { ScreenDefinition, ScreenName, TabName } from '../navigation/screens';
 
 export interface Tab {
@@ -29,11 +38,20 @@ export const TABS: Tab[] = [
 ];
 
 export const SCREENS: ScreenDefinition[] = [
+  ...alertsScreens,
+  ...bikesScreens,
+  ...busScreens,
   ...favoritesScreens,
+  ...freewayScreens,
+  ...historyScreens,
   ...homeScreens,
   ...mapScreens,
   ...plannerScreens,
+  ...premiumScreens,
   ...railScreens,
   ...searchScreens,
   ...settingsScreens,
+  ...shortcutsScreens,
+  ...stationPairsScreens,
+  ...trackingScreens,
 ];

@@ -2,6 +2,12 @@ import Constants from 'expo-constants';
 
 import { createClock } from '../services/clock';
 import type { Services } from '../services/services';
+import { createNativeBookingServices } from './bookingServices';
+import { createNativeMapServices } from './mapServices';
+import { createNativeTrackingServices } from './trackingServices';
+import { createNativeFreewayServices } from './freewayServices';
+import { createNativePremiumServices } from './premiumServices';
+import { createNativeSystemServices } from './systemServices';
 import { createNativeConnectivity } from './connectivity';
 import { nativeHaptics } from './haptics';
 import { nativeLocation } from './location';
@@ -18,5 +24,11 @@ export function createNativeServices(): Services {
     location: nativeLocation,
     haptics: nativeHaptics,
     DatePicker: NativeDatePicker,
+    ...createNativeBookingServices(),
+    ...createNativeMapServices(),
+    ...createNativeTrackingServices(),
+    ...createNativeFreewayServices(),
+    ...createNativePremiumServices(),
+    ...createNativeSystemServices(),
   };
 }

@@ -1,5 +1,11 @@
 import { createContext, use, type ComponentType } from 'react';
 
+import type { BookingServices } from './booking';
+import type { MapServices } from './map';
+import type { TrackingServices } from './tracking';
+import type { FreewayServices } from './freeway';
+import type { PremiumServices } from './premium';
+import type { SystemServices } from './system';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { DatePickerProps } from './datePicker';
@@ -7,7 +13,14 @@ import type { Haptics } from './haptics';
 import type { LocationService } from './location';
 
 /** Everything that differs between production, development and tests. */
-export interface Services {
+export interface Services
+  extends
+    BookingServices,
+    MapServices,
+    TrackingServices,
+    FreewayServices,
+    PremiumServices,
+    SystemServices {
   apiUrl: string;
   fetch: (request: Request) => Promise<Response>;
   clock: Clock;

@@ -10,10 +10,10 @@ from fastapi.responses import JSONResponse, PlainTextResponse
 
 from daohang.tdx.client import TIMEOUT_SEC
 from daohang.tdx.token import TOKEN_PATH
-from dev.fake_tdx import thsr, tra
+from dev.fake_tdx import afr, alerts, bikes, bus, fares, freeway, metro, taipei_metro, thsr, tra
 from dev.fake_tdx.state import FakeState
 
-ROUTERS = (tra.router, thsr.router)
+FEED_MODULES = (tra, thsr, afr, metro, taipei_metro, fares, alerts, bus, bikes, freeway)
 
 CLIENT_ID = "daohang-dev"
 CLIENT_SECRET = "daohang-dev-secret"
@@ -63,6 +63,6 @@ def create_fake_tdx(state: FakeState) -> FastAPI:
     app.middleware("http")(apply_fault)
     app.add_middleware(GZipMiddleware, compresslevel=1)
     app.post(TOKEN_PATH)(issue_token)
-    for router in ROUTERS:
-        app.include_router(router)
+    for module in FEED_MODULES:
+        app.include_router(module.router)
     return app

@@ -1,0 +1,5 @@
+import type { BookingServices } from '../../src/services/booking';
+
+export function createFakeBookingServices(): BookingServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FreewayServices } from '../../src/services/freeway';
+
+export function createFakeFreewayServices(): FreewayServices {
+  return {};
+}

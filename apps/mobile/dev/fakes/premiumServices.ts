@@ -1,0 +1,5 @@
+import type { PremiumServices } from '../../src/services/premium';
+
+export function createFakePremiumServices(): PremiumServices {
+  return {};
+}

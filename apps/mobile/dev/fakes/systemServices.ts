@@ -1,0 +1,5 @@
+import type { SystemServices } from '../../src/services/system';
+
+export function createFakeSystemServices(): SystemServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TrackingServices } from '../../src/services/tracking';
+
+export function createFakeTrackingServices(): TrackingServices {
+  return {};
+}

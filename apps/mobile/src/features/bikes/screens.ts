@@ -1,0 +1,10 @@
+import type { ScreenDefinition } from '../../navigation/screens';
+
+declare module '../../navigation/screens' {
+  interface ScreenParams {
+    BikeBoard: undefined;
+    BikeStation: { stationId: string };
+  }
+}
+
+export const bikesScreens: ScreenDefinition[] = [];

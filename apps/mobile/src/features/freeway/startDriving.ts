@@ -1,0 +1,5 @@
+import type { Services } from '../../services/services';
+
+export function startDriving(_services: Services): () => void {
+  return () => undefined;
+}

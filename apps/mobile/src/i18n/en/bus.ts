@@ -1,0 +1,3 @@
+import type { bus as source } from '../zh-Hant/bus';
+
+export const bus: typeof source = {};

@@ -1,0 +1,3 @@
+import type { freeway as source } from '../zh-Hant/freeway';
+
+export const freeway: typeof source = {};

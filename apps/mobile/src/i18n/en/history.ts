@@ -1,0 +1,3 @@
+import type { history as source } from '../zh-Hant/history';
+
+export const history: typeof source = {};

@@ -1,0 +1,3 @@
+import type { map as source } from '../zh-Hant/map';
+
+export const map: typeof source = {};

@@ -1,0 +1,3 @@
+import type { metro as source } from '../zh-Hant/metro';
+
+export const metro: typeof source = {};

@@ -1,0 +1,3 @@
+import type { stationPairs as source } from '../zh-Hant/stationPairs';
+
+export const stationPairs: typeof source = {};

@@ -1,0 +1,5 @@
+import type { BookingServices } from '../services/booking';
+
+export function createNativeBookingServices(): BookingServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FreewayServices } from '../services/freeway';
+
+export function createNativeFreewayServices(): FreewayServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SystemServices } from '../services/system';
+
+export function createNativeSystemServices(): SystemServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TrackingServices } from '../services/tracking';
+
+export function createNativeTrackingServices(): TrackingServices {
+  return {};
+}

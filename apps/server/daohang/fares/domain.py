@@ -1,0 +1,5 @@
+from fastapi import APIRouter
+
+from daohang.domain import Domain
+
+FARES_DOMAIN = Domain(APIRouter())
