@@ -42,7 +42,9 @@ def build_ride_leg(stop_times: list[StopTime], overlay: Overlay, ready_at: int) 
             platform=overlay.get_update(run).platforms.get(first.stop_index),
             status=overlay.get_status(first),
             delay_min=overlay.get_live_delay_min(first),
+            headway_min=None,
         ),
+        fare=None,
     )
 
 
@@ -62,6 +64,7 @@ def build_walk_leg(start: Stop, interchange: Interchange, depart_at: int) -> Leg
         ],
         geometry=[[start.lon, start.lat], [end.lon, end.lat]],
         ride=None,
+        fare=None,
     )
 
 

@@ -84,6 +84,8 @@ def build_plan(legs: list[Leg]) -> TripPlan:
         arrive_at=legs[-1].arrive_at,
         total_walk_m=sum(leg.distance_m for leg in legs if leg.mode == "walk"),
         transfer_count=max(len(rides) - 1, 0),
+        scheduled_depart_at=legs[0].depart_at,
+        fare=None,
         labels=[],
     )
 

@@ -1,5 +1,7 @@
 import asyncio
+from datetime import date
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import APIRouter, Query
 
@@ -7,7 +9,7 @@ from daohang.clock import to_date
 from daohang.context import Context
 from daohang.errors import InvalidParameterError
 from daohang.planner.plans import PlanQuery, find_plans
-from daohang.planner.schemas import PlanResults
+from daohang.planner.schemas import PlanResults, StationPairResults, StreetMode, WalkingSpeed
 from daohang.rail.live import get_overlay
 from daohang.schemas import MAX_ID_LENGTH, InstantParameter
 from daohang.timetable.enums import Operator
@@ -24,6 +26,12 @@ async def get_plans(
     destination: Endpoint,
     depart_at: Annotated[InstantParameter | None, Query(alias="departAt")] = None,
     arrive_by: Annotated[InstantParameter | None, Query(alias="arriveBy")] = None,
+    last_trip: Annotated[bool, Query(alias="lastTrip")] = False,
+    modes: Annotated[str | None, Query(max_length=MAX_ID_LENGTH, examples=["tra,metro"])] = None,
+    first_mile_mode: Annotated[StreetMode, Query(alias="firstMileMode")] = "walk",
+    last_mile_mode: Annotated[StreetMode, Query(alias="lastMileMode")] = "walk",
+    walking_speed: Annotated[WalkingSpeed, Query(alias="walkingSpeed")] = "normal",
+    plan_id: Annotated[UUID | None, Query(alias="planId")] = None,
 ) -> PlanResults:
     """Without a time, the plans depart from now."""
     if depart_at and arrive_by:
@@ -40,4 +48,15 @@ async def get_plans(
     context.timetable.check_date(to_date(query.instant), "arriveBy" if arrive_by else "departAt")
     overlay = await get_overlay(context, Operator.TRA)
     plans = await asyncio.to_thread(find_plans, context.dataset, overlay, query)
-    return PlanResults(**dict(overlay.describe_source()), plans=plans)
+    return PlanResults(**dict(overlay.describe_source()), plans=plans, empty_reason=None)
+
+
+@router.get("/station-pairs")
+async def get_station_pairs(
+    context: Context,
+    origin: Endpoint,
+    destination: Endpoint,
+    travel_date: Annotated[date | None, Query(alias="date")] = None,
+) -> StationPairResults:
+    overlay = await get_overlay(context, Operator.TRA)
+    return StationPairResults(**dict(overlay.describe_source()), plans=[])
