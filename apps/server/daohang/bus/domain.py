@@ -1,5 +1,4 @@
-from fastapi import APIRouter
-
+from daohang.bus.router import router
 from daohang.domain import Domain
 
-BUS_DOMAIN = Domain(APIRouter())
+BUS_DOMAIN = Domain(router)

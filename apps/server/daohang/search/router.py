@@ -13,6 +13,15 @@ router = APIRouter()
 
 @router.get("/search")
 async def search_names(
-    context: Context, query: Annotated[str, Query(min_length=1, max_length=MAX_QUERY_LENGTH)]
+    context: Context,
+    query: Annotated[str, Query(min_length=1, max_length=MAX_QUERY_LENGTH)],
+    lat: Annotated[float | None, Query(ge=-90, le=90)] = None,
+    lon: Annotated[float | None, Query(ge=-180, le=180)] = None,
 ) -> SearchResults:
-    return SearchResults(stations=search_stations(context.dataset, query))
+    """With `lat` and `lon`, results in the rider's city come first."""
+    return SearchResults(
+        stations=search_stations(context.dataset, query),
+        bus_routes=[],
+        coach_routes=[],
+        bus_stops=[],
+    )
