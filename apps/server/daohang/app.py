@@ -9,7 +9,8 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from starlette.types import Lifespan
 
-from daohang import health
+from daohang import health, metrics
+from daohang.client_limit import ClientLimitMiddleware
 from daohang.clock import Clock
 from daohang.context import Services
 from daohang.database import Database
@@ -53,7 +54,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     api.add_middleware(EtagMiddleware)
     api.add_middleware(GZipMiddleware, compresslevel=3)
     register_error_handlers(api)
-    for router in (health.router, *(domain.router for domain in DOMAINS)):
+    for router in (health.router, metrics.router, *(domain.router for domain in DOMAINS)):
         api.include_router(router)
     return api
 
@@ -70,4 +71,7 @@ def create_app(services: Services, refreshes_daily: bool = True) -> FastAPI:
 
     app = create_api(run_services)
     app.state.services = services
+    requests_per_second = services.upstream.settings.client_requests_per_second
+    app.add_middleware(ClientLimitMiddleware, services.clock, requests_per_second)
+    app.add_middleware(metrics.MetricsMiddleware)
     return app

@@ -2,10 +2,13 @@ import logging
 import sys
 
 import structlog
+from stamina.instrumentation import set_on_retry_hooks
 
 
 def configure_logging() -> None:
     """Log key-value lines to standard error."""
+    # A request that still fails after its retries is logged once, by its caller.
+    set_on_retry_hooks([])
     structlog.configure(
         processors=[
             structlog.processors.add_log_level,

@@ -18,6 +18,8 @@ class Settings(DatabaseSettings):
     tdx_base_url: HttpUrl = HttpUrl("https://tdx.transportdata.tw")
     tdx_requests_per_second: float = Field(default=4, gt=0)
     timetable_day_count: int = Field(default=28, ge=1, le=60)
+    # Many riders share one mobile carrier's address.
+    client_requests_per_second: int = Field(default=200, ge=1)
     speed_camera_url: HttpUrl | None = None
     taipei_metro_base_url: HttpUrl = HttpUrl("https://api.metro.taipei")
     taipei_metro_username: str | None = None

@@ -15,6 +15,7 @@ from daohang.cli import import_with_progress
 from daohang.clock import TAIPEI, get_midnight, to_date
 from daohang.database import migrate_database
 from daohang.logs import configure_logging
+from daohang.refresh import reload_dataset
 from daohang.registry import SOURCES
 from daohang.settings import Settings, load_settings
 from dev.clock import AdjustableClock
@@ -51,9 +52,10 @@ def prepare_database(database_url: str, is_scratch: bool) -> None:
 
 
 def create_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
-    return uvicorn.Server(
-        uvicorn.Config(app, host, port, log_level="warning", timeout_graceful_shutdown=1)
+    config = uvicorn.Config(
+        app, host, port, lifespan="off", log_level="warning", timeout_graceful_shutdown=1
     )
+    return uvicorn.Server(config)
 
 
 async def serve(dev_settings: DevSettings, database_url: str) -> None:
@@ -71,6 +73,7 @@ async def serve(dev_settings: DevSettings, database_url: str) -> None:
     claim_database(services.database.engine, not dev_settings.tdx_client_id, to_date(clock()))
     await services.feeds.clear_payloads()
     await import_with_progress(SOURCES, services, skip_current=True)
+    await reload_dataset(services)
     app = create_app(services, refreshes_daily=False)
     app.include_router(create_controls_router(services, clock, fake))
     app.add_middleware(

@@ -103,7 +103,7 @@ def api_session():
     with create_temporary_database() as database_url:
         asyncio.run(import_fake_network(create_test_services(database_url, fake)))
         app = create_app(create_test_services(database_url, fake), refreshes_daily=False)
-        with TestClient(app) as client:
+        with TestClient(app, client=("127.0.0.1", 1)) as client:
             client.fake = fake
             yield client
 

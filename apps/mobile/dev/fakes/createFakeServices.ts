@@ -1,3 +1,4 @@
+import { showMessage } from '../../src/components/MessageBar';
 import type { PermissionStatus } from '../../src/services/location';
 import type { Services } from '../../src/services/services';
 import { createFakeBookingServices } from './bookingServices';
@@ -40,6 +41,7 @@ export function createFakeServices(
       openSettings: async () => void grantLocation(),
     },
     haptics: { play: () => undefined },
+    shareText: async (text) => showMessage({ text }),
     DatePicker: FakeDatePicker,
     ...createFakeBookingServices(),
     ...createFakeMapServices(),

@@ -10,6 +10,7 @@ import { createNativePremiumServices } from './premiumServices';
 import { createNativeSystemServices } from './systemServices';
 import { createNativeConnectivity } from './connectivity';
 import { nativeHaptics } from './haptics';
+import { shareText } from './share';
 import { nativeLocation } from './location';
 import { NativeDatePicker } from './NativeDatePicker';
 
@@ -23,6 +24,7 @@ export function createNativeServices(): Services {
     connectivity: createNativeConnectivity(),
     location: nativeLocation,
     haptics: nativeHaptics,
+    shareText,
     DatePicker: NativeDatePicker,
     ...createNativeBookingServices(),
     ...createNativeMapServices(),

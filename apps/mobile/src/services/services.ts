@@ -27,6 +27,8 @@ export interface Services
   connectivity: Connectivity;
   location: LocationService;
   haptics: Haptics;
+  /** Opens the system's share sheet. */
+  shareText: (text: string) => Promise<void>;
   DatePicker: ComponentType<DatePickerProps>;
 }
 

@@ -12,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 from daohang.clock import Clock
 from daohang.feed_cache.feed import DataT, Feed, Snapshot
 from daohang.feed_cache.models import FeedPayloadRow
+from daohang.metrics import FEED_AGE_SECONDS
 from daohang.tdx.client import TIMEOUT_SEC
 from daohang.tdx.errors import UpstreamError
 from daohang.upstream import Upstream
@@ -55,6 +56,8 @@ class FeedCache:
             entry.refresh_task = asyncio.create_task(self._refresh_entry(feed, entry))
         if entry.refresh_task and age_sec > 2 * feed.interval_sec:
             await asyncio.wait([entry.refresh_task], timeout=self._wait_sec)
+        if entry.snapshot:
+            FEED_AGE_SECONDS.labels(feed.key).set(self._clock() - entry.snapshot.updated_at)
         is_expired = self._measure_age_sec(entry.confirmed_at) > EXPIRY_SEC + feed.interval_sec
         return None if is_expired else entry.snapshot
 

@@ -7,6 +7,7 @@ import stamina
 from pyrate_limiter import Limiter, Rate
 
 from daohang.clock import Clock
+from daohang.metrics import record_tdx_response
 from daohang.settings import Settings
 from daohang.tdx.backoff import Backoff
 from daohang.tdx.errors import RateLimitedError, TransientUpstreamError, UpstreamError
@@ -89,6 +90,7 @@ class TdxClient:
             raise TransientUpstreamError(f"GET {path}: {type(error).__name__}") from None
 
         status_code = response.status_code
+        record_tdx_response(path, status_code, response.num_bytes_downloaded)
         message = f"GET {path} returned {status_code}"
         if status_code in (200, 304):
             self._backoff.record_success()
