@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { OperatorBadge } from '../../components/LineBadge';
 import type { AppNavigation } from '../../navigation/screens';
 import { StationTile } from '../rail/StationTile';
-import type { Favorite } from './store';
+import type { Favorite, StationTarget } from './store';
 
 interface FavoriteView {
   badge: ReactElement;
@@ -19,12 +19,13 @@ export function describeFavorite(
   navigation: AppNavigation,
   favorite: Favorite,
 ): FavoriteView {
-  const { refId: stopId, direction } = favorite;
+  const station = favorite as StationTarget;
+  const { refId: stopId, direction } = station;
   const open = (): void => navigation.navigate('RailBoard', { stopId, direction });
   return {
-    badge: <OperatorBadge operator={favorite.operator} />,
+    badge: <OperatorBadge operator={station.operator} />,
     subtitle: direction && t(`rail.directions.${direction}`),
-    tile: <StationTile target={favorite} onPress={open} />,
+    tile: <StationTile target={station} onPress={open} />,
     open,
   };
 }

@@ -10,9 +10,31 @@ export interface StationTarget extends Named {
   refId: string;
   operator: Schemas['Operator'];
   direction?: Schemas['TrainDeparture']['direction'];
+  /** The stop ID of a terminus, for a metro line's direction. */
+  destinationId?: string;
 }
 
-export type FavoriteTarget = StationTarget;
+/** `refId` is the route's ID and the name is its number. With `stop`, its card counts down. */
+export interface RouteTarget extends Named {
+  type: 'route';
+  refId: string;
+  direction?: number;
+  stop?: Named & { stopId: string };
+}
+
+export interface BusStopTarget extends Named {
+  type: 'busStop';
+  refId: string;
+  /** Without it, every route at the stop. */
+  routeIds?: string[];
+}
+
+export interface BikeTarget extends Named {
+  type: 'bike';
+  refId: string;
+}
+
+export type FavoriteTarget = StationTarget | RouteTarget | BusStopTarget | BikeTarget;
 export type Favorite = FavoriteTarget & { id: string; order: number };
 
 export const useFavorites = createPersistedStore<{ favorites: Favorite[] }>({
@@ -27,12 +49,20 @@ function changeFavorites(change: (favorites: Favorite[]) => Favorite[]): void {
   }));
 }
 
+/** A stop is saved once, whichever of its routes are chosen. */
+function getTargetKey(target: FavoriteTarget): string {
+  switch (target.type) {
+    case 'station':
+      return [target.type, target.refId, target.direction, target.destinationId].join();
+    case 'route':
+      return [target.type, target.refId, target.direction, target.stop?.stopId].join();
+    default:
+      return [target.type, target.refId].join();
+  }
+}
+
 export function isSameTarget(first: FavoriteTarget, second: FavoriteTarget): boolean {
-  return (
-    first.type === second.type &&
-    first.refId === second.refId &&
-    first.direction === second.direction
-  );
+  return getTargetKey(first) === getTargetKey(second);
 }
 
 export function addFavorite(target: FavoriteTarget): void {
