@@ -1,3 +1,5 @@
 import type { tracking as source } from '../zh-Hant/tracking';
 
-export const tracking: typeof source = {};
+export const tracking: typeof source = {
+  channels: { alerts: 'Trip alerts', countdown: 'Live countdown' },
+};

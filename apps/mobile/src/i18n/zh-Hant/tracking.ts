@@ -1,1 +1,1 @@
-export const tracking = {};
+export const tracking = { channels: { alerts: '行程提醒', countdown: '即時倒數' } };
