@@ -1,1 +1,1 @@
-"""The metro domain."""
+"""Metro and light rail: import, boards and live countdowns."""

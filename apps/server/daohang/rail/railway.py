@@ -7,7 +7,12 @@ from datetime import date
 from daohang.geometry import is_in_taiwan
 from daohang.importing.models import ImportedRow
 from daohang.importing.source import EmptySourceError
-from daohang.rail.payloads import ShapePayload, StationOfLinePayload, StationPayload
+from daohang.rail.payloads import (
+    LineStationPayload,
+    ShapePayload,
+    StationOfLinePayload,
+    StationPayload,
+)
 from daohang.rail.station_ids import STOP_ALIASES, to_stop_id
 from daohang.rail.train import StoppingPattern, Train
 from daohang.tdx.payloads import Name
@@ -89,9 +94,13 @@ def format_english_name(name: str) -> str:
     return f"{station} ({county})" if county else station
 
 
+def list_station_ids(stations: list[LineStationPayload]) -> list[str]:
+    return [station.station_id for station in sorted(stations, key=lambda item: item.sequence)]
+
+
 def list_line_stop_ids(operator: Operator, order: StationOfLinePayload) -> list[str]:
-    stations = sorted(order.stations, key=lambda station: station.sequence)
-    return list(dict.fromkeys(to_stop_id(operator, station.station_id) for station in stations))
+    station_ids = list_station_ids(order.stations)
+    return list(dict.fromkeys(to_stop_id(operator, station_id) for station_id in station_ids))
 
 
 def build_line_row(
