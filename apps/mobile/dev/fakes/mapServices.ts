@@ -1,5 +1,6 @@
 import type { MapServices } from '../../src/services/map';
 
+/** A device without a map key, on which every map is the SVG one. */
 export function createFakeMapServices(): MapServices {
-  return {};
+  return { TileMapView: null };
 }

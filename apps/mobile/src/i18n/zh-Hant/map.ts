@@ -1,1 +1,1 @@
-export const map = {};
+export const map = { zoomIn: '放大', zoomOut: '縮小' };
