@@ -1,1 +1,1 @@
-"""Rail stations and lines."""
+"""Rail stations, lines and the trains on them."""
