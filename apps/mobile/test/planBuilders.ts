@@ -34,7 +34,9 @@ export function buildLeg(
       platform: null,
       status: 'scheduled',
       delayMin: null,
+      headwayMin: null,
     },
+    fare: null,
     ...overrides,
   };
 }
@@ -47,6 +49,8 @@ export function buildPlan(legs = [buildLeg('08:10', '09:20')]): Schemas['TripPla
     legs,
     departAt: legs[0]!.departAt,
     arriveAt: legs.at(-1)!.arriveAt,
+    scheduledDepartAt: legs[0]!.departAt,
+    fare: null,
     totalWalkM: 0,
     transferCount: legs.filter((leg) => leg.ride).length - 1,
     labels: [],
@@ -54,5 +58,5 @@ export function buildPlan(legs = [buildLeg('08:10', '09:20')]): Schemas['TripPla
 }
 
 export function buildPlanResults(plans = [buildPlan()]): Schemas['PlanResults'] {
-  return { liveStatus: 'live', updatedAt: toTime('08:00'), plans };
+  return { liveStatus: 'live', updatedAt: toTime('08:00'), plans, emptyReason: null };
 }

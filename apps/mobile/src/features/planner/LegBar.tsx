@@ -1,4 +1,3 @@
-import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { LineBadge } from '../../components/LineBadge';
 import { Row } from '../../components/Row';
+import { getStreetModeIcon } from './modeIcons';
 import { formatRideName, formatRouteName, getDurationMin } from './planText';
 import type { Plan } from './queries';
 
@@ -33,7 +33,7 @@ export function LegBar({ plan }: { plan: Plan }): ReactElement {
           />
         ) : (
           <Row key={index} style={styles.walk}>
-            <Icon icon={Footprints} size={14} color="onSurfaceVariant" />
+            <Icon icon={getStreetModeIcon(leg.mode)} size={14} color="onSurfaceVariant" />
             <AppText variant="captionBold" color="onSurfaceVariant">
               {durationMin}
             </AppText>

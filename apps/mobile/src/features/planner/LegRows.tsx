@@ -1,5 +1,4 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Footprints from 'lucide-react-native/icons/footprints';
+import type { TFunction } from 'i18next';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,30 +8,29 @@ import type { Schemas } from '../../api/client';
 import { AppText } from '../../components/AppText';
 import { CallStatusPill } from '../../components/CallStatusPill';
 import { Icon } from '../../components/Icon';
-import { LineBadge } from '../../components/LineBadge';
 import { Row } from '../../components/Row';
+import { StatusPill } from '../../components/StatusPill';
 import { StopTimelineRow } from '../../components/StopTimeline';
 import { formatDistance } from '../../geo/distance';
-import { getName, joinDetails } from '../../i18n/names';
-import { TOUCH_TARGET } from '../../theme/tokens';
+import { joinDetails } from '../../i18n/names';
 import { formatDuration } from '../../time/format';
 import { formatClockTime } from '../../time/time';
-import { formatRideName, getDurationMin } from './planText';
+import { getStreetModeIcon } from './modeIcons';
+import { formatStreetLeg } from './planText';
 import type { Leg } from './queries';
-
-type Ride = Schemas['LegRide'];
+import { getTransferRisk } from './transferRisk';
 
 interface StopProps {
-  stop: Schemas['LegStop'] | undefined;
+  name: string;
   time: string;
   color: string;
   trackAbove?: string;
   trackBelow?: string;
-  boardedRide?: Ride;
+  boardedRide?: Schemas['LegRide'];
 }
 
 export function PlanStopRow({
-  stop,
+  name,
   time,
   color,
   boardedRide,
@@ -46,67 +44,61 @@ export function PlanStopRow({
       {...tracks}
     >
       <Row isSpread wraps>
-        <AppText variant="title">{stop && getName(t, stop)}</AppText>
-        {boardedRide && <CallStatusPill call={boardedRide} />}
+        <AppText variant="title">{name}</AppText>
+        {boardedRide?.headwayMin && boardedRide.status === 'scheduled' ? (
+          <StatusPill tone="neutral" label={formatHeadway(t, boardedRide.headwayMin)} />
+        ) : (
+          boardedRide && <CallStatusPill call={boardedRide} />
+        )}
       </Row>
     </StopTimelineRow>
   );
 }
 
-export function RideRow({
-  leg,
-  ride,
-  onPress,
-}: {
-  leg: Leg;
-  ride: Ride;
-  onPress: () => void;
-}): ReactElement {
-  const { t } = useTranslation();
-  const { colorHex } = ride.route;
-  return (
-    <StopTimelineRow trackAbove={colorHex} trackBelow={colorHex} onPress={onPress}>
-      <Row isSpread style={styles.ride}>
-        <Row wraps style={styles.fill}>
-          <LineBadge label={formatRideName(t, ride)} colorHex={colorHex} />
-          <AppText variant="secondary">
-            {joinDetails(t, [
-              t('common.toward', { name: getName(t, ride.headsign) }),
-              t('planner.stops', { count: leg.stops.length - 1 }),
-              ride.platform && t('rail.platform', { platform: ride.platform }),
-            ])}
-          </AppText>
-        </Row>
-        <Icon icon={ChevronRight} size={16} color="onSurfaceVariant" />
-      </Row>
-    </StopTimelineRow>
-  );
+function formatHeadway(t: TFunction, { min, max }: Schemas['HeadwayRange']): string {
+  return t('planner.headway', { minutes: min === max ? min : `${min}–${max}` });
 }
 
-/** The walk, if any, and the wait between two rides. */
-export function TransferRow({
-  walk,
-  waitMin,
-}: {
-  walk: Leg | undefined;
-  waitMin: number;
-}): ReactElement {
+interface TransferProps {
+  streetLeg: Leg | undefined;
+  nextLeg: Leg | undefined;
+  followsRide: boolean;
+}
+
+/** The walk or drive, if any, and the wait before the next ride. */
+export function TransferRow({ streetLeg, nextLeg, followsRide }: TransferProps): ReactElement {
   const { t } = useTranslation();
+  const waitMin = nextLeg?.waitMin ?? 0;
+  // Missing a metro or a frequent bus costs only a few minutes.
+  const isTimedConnection =
+    followsRide && nextLeg?.ride && nextLeg.mode !== 'metro' && !nextLeg.ride.headwayMin;
+  const risk = isTimedConnection ? getTransferRisk(waitMin) : 'safe';
+  const text = joinDetails(t, [
+    streetLeg && formatStreetLeg(t, streetLeg),
+    streetLeg && t('planner.approximately', { value: formatDistance(t, streetLeg.distanceM) }),
+    (waitMin > 0 || !streetLeg) &&
+      t('planner.wait', { duration: formatDuration(t, Math.max(waitMin, 0)) }),
+  ]);
   return (
     <StopTimelineRow trackAbove="dotted" trackBelow="dotted">
       <Row>
-        <Icon icon={walk ? Footprints : Hourglass} size={14} color="onSurfaceVariant" />
-        <AppText variant="secondary">
-          {joinDetails(t, [
-            walk &&
-              t('planner.walkDuration', { duration: formatDuration(t, getDurationMin(walk)) }),
-            walk && t('planner.approximately', { distance: formatDistance(t, walk.distanceM) }),
-            waitMin > 0 && t('planner.wait', { duration: formatDuration(t, waitMin) }),
-          ])}
-        </AppText>
+        <Icon
+          icon={streetLeg ? getStreetModeIcon(streetLeg.mode) : Hourglass}
+          size={14}
+          color="onSurfaceVariant"
+        />
+        <Row wraps style={styles.fill}>
+          <AppText variant="secondary">{text}</AppText>
+          {risk !== 'safe' && (
+            <StatusPill
+              tone={risk === 'tight' ? 'warning' : 'error'}
+              label={t(`planner.risks.${risk}`)}
+            />
+          )}
+        </Row>
       </Row>
     </StopTimelineRow>
   );
 }
 
-const styles = StyleSheet.create({ ride: { minHeight: TOUCH_TARGET }, fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 } });

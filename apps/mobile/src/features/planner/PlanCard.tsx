@@ -10,12 +10,13 @@ import { Row } from '../../components/Row';
 import { StatusPill } from '../../components/StatusPill';
 import { Touchable } from '../../components/Touchable';
 import { joinPhrases } from '../../i18n/names';
+import { useIsLargeText } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { formatRelativeDate } from '../../time/format';
 import { formatIsoDate, getMinutesBetween } from '../../time/time';
 import { useClockValue } from '../../time/useClockValue';
 import { LegBar } from './LegBar';
-import { formatPlanDuration, formatPlanFacts, formatRideName, formatTimeSpan } from './planText';
+import { formatSpanDuration, formatPlanFacts, formatRideName, formatTimeSpan } from './planText';
 import type { Plan } from './queries';
 
 export function PlanCard({ plan, onPress }: { plan: Plan; onPress: () => void }): ReactElement {
@@ -31,26 +32,33 @@ export function PlanCard({ plan, onPress }: { plan: Plan; onPress: () => void })
   });
   const rides = plan.legs.flatMap(({ ride }) => (ride ? [ride] : []));
   const delayedRide = rides.find(({ status }) => status === 'delayed');
-  const labels = plan.labels.map((label) => t(`planner.labels.${label}`));
+  const labels = plan.labels.map((label) => t(`planner.labels.${label}`, '')).filter(Boolean);
   const sentence = joinPhrases(t, [
     formatTimeSpan(plan),
-    formatPlanDuration(t, plan),
+    formatSpanDuration(t, plan),
     ...labels,
     ...rides.map((ride) => formatRideName(t, ride)),
     formatPlanFacts(t, plan),
     departure,
   ]);
+  const isStacked = useIsLargeText();
+  const duration = (
+    <AppText variant="title" style={styles.duration}>
+      {formatSpanDuration(t, plan)}
+    </AppText>
+  );
   return (
     <Card>
       <Touchable aria-label={sentence} onPress={onPress} style={styles.content}>
-        <Row isSpread wraps>
+        <Row isSpread style={styles.heading}>
           <Row wraps style={styles.times}>
             <AppText variant="header">{formatTimeSpan(plan)}</AppText>
             {labels.map((label) => (
               <StatusPill key={label} tone="primary" label={label} />
             ))}
+            {isStacked && duration}
           </Row>
-          <AppText variant="title">{formatPlanDuration(t, plan)}</AppText>
+          {!isStacked && duration}
         </Row>
         <LegBar plan={plan} />
         <Row isSpread wraps>
@@ -71,5 +79,7 @@ export function PlanCard({ plan, onPress }: { plan: Plan; onPress: () => void })
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.sm, padding: 14 },
+  heading: { alignItems: 'flex-start' },
   times: { flexShrink: 1 },
+  duration: { flexShrink: 0, marginTop: 2 },
 });

@@ -1,53 +1,91 @@
+import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Route from 'lucide-react-native/icons/route';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useIsConnected } from '../../api/useIsConnected';
 import { EmptyState } from '../../components/EmptyState';
 import { ChipRow, FilterChip } from '../../components/FilterChip';
 import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
-import { getName } from '../../i18n/names';
+import { SkeletonList } from '../../components/SkeletonList';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screens';
-import { SPACING } from '../../theme/tokens';
 import { formatDatedTime } from '../../time/format';
 import { useCurrentMinute } from '../../time/useClockValue';
-import { useStation } from '../stations/queries';
+import { LocationPrompt } from '../location/LocationPrompt';
+import { useRiderLocation } from '../location/useRiderLocation';
+import { SaveShortcutButton } from '../shortcuts/SaveShortcutButton';
+import { CURRENT_LOCATION_ID, formatPointId } from './endpoint';
 import { EndpointCard, type EndpointField } from './EndpointCard';
+import { ModesChip } from './ModesChip';
 import { PlanOptions } from './PlanOptions';
 import { PlanTimeSheet } from './PlanTimeSheet';
-import type { PlanTime } from './queries';
-
-function useEndpointName(stopId: string | undefined): string | undefined {
-  const { t } = useTranslation();
-  const station = useStation(stopId);
-  return station && `${getName(t, station)} (${t(`common.operators.${station.operator}`)})`;
-}
+import { useRequestOptions, type PlanTime } from './queries';
+import { SavedEndpointRows } from './SavedEndpointRows';
+import { StreetModesChip } from './StreetModesChip';
+import { useEndpointName } from './useEndpointName';
 
 export function PlanScreen({ route }: ScreenProps<'Plan'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isConnected = useIsConnected();
   const nowMs = useCurrentMinute();
+  const location = useRiderLocation();
+  const options = useRequestOptions();
+  const getEndpointName = useEndpointName();
   const [isChoosingTime, setIsChoosingTime] = useState(false);
-  const { origin, destination, departAt, arriveBy } = route.params ?? {};
-  const names = { origin: useEndpointName(origin), destination: useEndpointName(destination) };
+  const { destination, departAt, arriveBy, lastTrip } = route.params ?? {};
+  const startsHere = location.permission === 'granted' && destination !== CURRENT_LOCATION_ID;
+  const origin = route.params?.origin ?? (startsHere ? CURRENT_LOCATION_ID : undefined);
+  const time = { departAt, arriveBy, lastTrip };
+  const names = {
+    origin: origin && getEndpointName(origin),
+    destination: destination && getEndpointName(destination),
+  };
 
   const chooseEndpoint = (field: EndpointField): void =>
     navigation.navigate('PlanEndpoint', { field });
-  const changeTime = (time: PlanTime): void => {
+  const changeTime = (nextTime: PlanTime): void => {
     setIsChoosingTime(false);
-    navigation.setParams({ departAt: time.departAt, arriveBy: time.arriveBy });
+    navigation.setParams({
+      departAt: undefined,
+      arriveBy: undefined,
+      lastTrip: undefined,
+      ...nextTime,
+    });
   };
 
   function formatTimeLabel(): string {
+    if (lastTrip) return t('planner.lastTrip');
     if (arriveBy) return t('planner.arriveByTime', { time: formatDatedTime(t, arriveBy, nowMs) });
     return departAt
       ? t('planner.departAtTime', { time: formatDatedTime(t, departAt, nowMs) })
       : t('planner.leaveNow');
+  }
+
+  function renderMissingPosition(): ReactElement {
+    if (location.hasFailed) {
+      const chooseOrigin = {
+        label: t('planner.chooseOrigin'),
+        onPress: () => chooseEndpoint('origin'),
+      };
+      return (
+        <EmptyState
+          icon={LocateOff}
+          title={t('planner.noFix.title')}
+          body={t('planner.noFix.body')}
+          action={chooseOrigin}
+        />
+      );
+    }
+    return location.permission === 'granted' ? (
+      <SkeletonList />
+    ) : (
+      <LocationPrompt location={location} />
+    );
   }
 
   function renderContent(): ReactElement {
@@ -69,12 +107,17 @@ export function PlanScreen({ route }: ScreenProps<'Plan'>): ReactElement {
         onPress: () => chooseEndpoint('origin'),
       };
       return (
-        <EmptyState
-          icon={Route}
-          title={t('planner.start.title')}
-          body={t('planner.start.body')}
-          action={origin ? chooseDestination : chooseOrigin}
-        />
+        <>
+          <EmptyState
+            icon={Route}
+            title={t('planner.start.title')}
+            body={t('planner.start.body')}
+            action={destination ? chooseOrigin : chooseDestination}
+          />
+          {!destination && (
+            <SavedEndpointRows onSelect={({ id }) => navigation.setParams({ destination: id })} />
+          )}
+        </>
       );
     }
     if (origin === destination) {
@@ -87,12 +130,16 @@ export function PlanScreen({ route }: ScreenProps<'Plan'>): ReactElement {
         />
       );
     }
+    const [originId, destinationId] = [origin, destination].map((id) =>
+      id === CURRENT_LOCATION_ID ? location.position && formatPointId(location.position) : id,
+    );
+    if (!originId || !destinationId) return renderMissingPosition();
     return (
       <PlanOptions
-        request={{ origin, destination, departAt, arriveBy }}
-        onSelect={(request, plan) =>
-          navigation.navigate('PlanDetail', { ...request, planId: plan.id })
-        }
+        // A new question starts from a skeleton; the rider moving does not.
+        key={JSON.stringify([origin, destination, time, options])}
+        request={{ origin: originId, destination: destinationId, ...time, ...options }}
+        onSelect={(detailRequest) => navigation.navigate('PlanDetail', detailRequest)}
         onChangeTime={changeTime}
         onChooseTime={() => setIsChoosingTime(true)}
       />
@@ -101,35 +148,38 @@ export function PlanScreen({ route }: ScreenProps<'Plan'>): ReactElement {
 
   return (
     <Screen
-      header={<View style={styles.topMargin} />}
-      toolbar={
-        <>
-          <EndpointCard
-            names={names}
-            onChoose={chooseEndpoint}
-            onSwap={() => navigation.setParams({ origin: destination, destination: origin })}
-          />
-          <ChipRow>
-            <FilterChip
-              label={formatTimeLabel()}
-              isSelected
-              opensMenu
-              onPress={() => setIsChoosingTime(true)}
+      header={
+        <ScreenHeader isRoot title={t('common.tabs.PlanTab')}>
+          {origin && destination && (
+            <SaveShortcutButton
+              defaultName={`${names.origin} → ${names.destination}`}
+              path={`plan?origin=${encodeURIComponent(origin)}&destination=${encodeURIComponent(destination)}`}
             />
-          </ChipRow>
-        </>
+          )}
+        </ScreenHeader>
       }
     >
-      <ScrollContent>{renderContent()}</ScrollContent>
-      {isChoosingTime && (
-        <PlanTimeSheet
-          time={{ departAt, arriveBy }}
-          onChange={changeTime}
-          onClose={() => setIsChoosingTime(false)}
+      <ScrollContent key={JSON.stringify(time)}>
+        <EndpointCard
+          names={names}
+          onChoose={chooseEndpoint}
+          onSwap={() => navigation.setParams({ origin: destination, destination: origin })}
         />
+        <ChipRow>
+          <FilterChip
+            label={formatTimeLabel()}
+            isSelected
+            opensMenu
+            onPress={() => setIsChoosingTime(true)}
+          />
+          <ModesChip />
+          <StreetModesChip />
+        </ChipRow>
+        {renderContent()}
+      </ScrollContent>
+      {isChoosingTime && (
+        <PlanTimeSheet time={time} onChange={changeTime} onClose={() => setIsChoosingTime(false)} />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ topMargin: { height: SPACING.md } });

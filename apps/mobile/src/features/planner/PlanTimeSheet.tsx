@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
+import { Row } from '../../components/Row';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { Sheet } from '../../components/Sheet';
 import { useServices } from '../../services/services';
@@ -21,7 +23,9 @@ export function PlanTimeSheet({ time, onChange, onClose }: Props): ReactElement 
   const { t } = useTranslation();
   const { DatePicker } = useServices();
   const nowMs = useCurrentMinute();
-  const [kind, setKind] = useState<keyof PlanTime>(time.arriveBy ? 'arriveBy' : 'departAt');
+  const [kind, setKind] = useState<(typeof TIME_KINDS)[number]>(
+    time.arriveBy ? 'arriveBy' : 'departAt',
+  );
   const [valueMs, setValueMs] = useState(toMs(time[kind] ?? nowMs) || nowMs);
   return (
     <Sheet title={t('planner.when')} onClose={onClose}>
@@ -40,11 +44,22 @@ export function PlanTimeSheet({ time, onChange, onClose }: Props): ReactElement 
         label={t('common.done')}
         onPress={() => onChange({ [kind]: formatIsoTime(valueMs) })}
       />
-      <ActionButton
-        variant="secondary"
-        label={t('planner.leaveNow')}
-        onPress={() => onChange({})}
-      />
+      <Row wraps>
+        <ActionButton
+          variant="secondary"
+          label={t('planner.leaveNow')}
+          onPress={() => onChange({})}
+          style={styles.shortcut}
+        />
+        <ActionButton
+          variant="secondary"
+          label={t('planner.lastTrip')}
+          onPress={() => onChange({ lastTrip: true })}
+          style={styles.shortcut}
+        />
+      </Row>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ shortcut: { flexGrow: 1 } });

@@ -1,66 +1,50 @@
 import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/client';
 import { Card } from '../../components/Card';
 import { useAppTheme } from '../../theme/theme';
-import { PlanStopRow, RideRow, TransferRow } from './LegRows';
+import { PlanStopRow, TransferRow } from './LegRows';
+import { formatLegStop } from './planText';
 import type { Plan } from './queries';
+import { RideRows } from './RideRows';
 
 interface Props {
   plan: Plan;
-  onSelectRide: (ride: Schemas['LegRide']) => void;
+  onSelectRide: (ride: Schemas['LegRide'], boardingStopId: string) => void;
 }
 
 export function PlanTimeline({ plan, onSelectRide }: Props): ReactElement {
-  const walkColor = useAppTheme().colors.onSurfaceVariant;
+  const { t } = useTranslation();
+  const streetColor = useAppTheme().colors.onSurfaceVariant;
   return (
     <Card>
       {plan.legs.map((leg, index) => {
         const { ride, stops } = leg;
         const [previous, next] = [plan.legs[index - 1], plan.legs[index + 1]];
+        const color = ride?.route.colorHex ?? streetColor;
+        const start = { name: formatLegStop(t, stops[0], 'start'), time: leg.departAt, color };
+        const end = { name: formatLegStop(t, stops.at(-1), 'end'), time: leg.arriveAt, color };
         if (!ride) {
           return (
             <Fragment key={index}>
-              {!previous && (
-                <PlanStopRow
-                  stop={stops[0]}
-                  time={leg.departAt}
-                  color={walkColor}
-                  trackBelow="dotted"
-                />
-              )}
-              <TransferRow walk={leg} waitMin={next?.waitMin ?? 0} />
-              {!next && (
-                <PlanStopRow
-                  stop={stops.at(-1)}
-                  time={leg.arriveAt}
-                  color={walkColor}
-                  trackAbove="dotted"
-                />
-              )}
+              {!previous && <PlanStopRow {...start} trackBelow="dotted" />}
+              <TransferRow streetLeg={leg} nextLeg={next} followsRide={!!previous?.ride} />
+              {!next && <PlanStopRow {...end} trackAbove="dotted" />}
             </Fragment>
           );
         }
-        const color = ride.route.colorHex;
         return (
           <Fragment key={index}>
-            {previous?.ride && <TransferRow walk={undefined} waitMin={leg.waitMin} />}
+            {previous?.ride && <TransferRow streetLeg={undefined} nextLeg={leg} followsRide />}
             <PlanStopRow
-              stop={stops[0]}
-              time={leg.departAt}
-              color={color}
+              {...start}
               trackAbove={previous && 'dotted'}
               trackBelow={color}
               boardedRide={ride}
             />
-            <RideRow leg={leg} ride={ride} onPress={() => onSelectRide(ride)} />
-            <PlanStopRow
-              stop={stops.at(-1)}
-              time={leg.arriveAt}
-              color={color}
-              trackAbove={color}
-              trackBelow={next && 'dotted'}
-            />
+            <RideRows leg={leg} ride={ride} onPress={() => onSelectRide(ride, leg.fromId)} />
+            <PlanStopRow {...end} trackAbove={color} trackBelow={next && 'dotted'} />
           </Fragment>
         );
       })}

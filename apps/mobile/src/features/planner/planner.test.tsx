@@ -4,6 +4,7 @@ import { buildStation, HSINCHU } from '../../../test/builders';
 import { buildErrorResponse } from '../../../test/fakeApi';
 import { buildLeg, buildPlan, buildPlanResults } from '../../../test/planBuilders';
 import { renderApp } from '../../../test/renderApp';
+import { usePlannerPreferences } from './preferences';
 
 const PLAN_LINK = 'plan?origin=TRA:1000&destination=TRA:1210';
 
@@ -13,7 +14,10 @@ const getLastPlanParams = (api) =>
   api.requests.findLast((url) => url.pathname === '/plans').searchParams;
 
 test('choosing the second endpoint shows options', async () => {
-  const routes = { '/search': { stations: [buildStation(HSINCHU)] }, '/plans': buildPlanResults() };
+  const routes = {
+    '/search': { stations: [buildStation(HSINCHU)], busStops: [] },
+    '/plans': buildPlanResults(),
+  };
   await renderApp('plan?origin=TRA:1000', { routes });
 
   await userEvent.press(await screen.findByRole('button', { name: 'To' }));
@@ -72,4 +76,88 @@ test('offline, the planner is disabled with a message', async () => {
   await openPlanner(buildPlanResults(), { isConnected: false });
 
   expect(await screen.findByText('Planning needs a connection')).toBeOnTheScreen();
+});
+
+test('an unchecked mode is left out of the request', async () => {
+  const api = await openPlanner();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'All modes' }));
+  await userEvent.press(await screen.findByRole('checkbox', { name: 'Bus' }));
+
+  expect(getLastPlanParams(api).get('modes')).toBe('tra,thsr,metro,coach,afr');
+});
+
+test('the first mile can be made by scooter', async () => {
+  const api = await openPlanner();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Walk' }));
+  await userEvent.press((await screen.findAllByRole('tab', { name: 'Scooter' }))[0]);
+
+  expect(getLastPlanParams(api).get('firstMileMode')).toBe('scooter');
+});
+
+test('with location allowed, a trip starts from the current position', async () => {
+  const options = {
+    routes: { '/plans': buildPlanResults() },
+    device: { locationPermission: 'granted' },
+  };
+
+  const api = await renderApp('plan?destination=TRA:1210', options);
+  await screen.findByText('08:10 – 09:20');
+
+  expect(getLastPlanParams(api).get('origin')).toBe('25.0466,121.5175');
+});
+
+test('a saved home is one tap away as the destination', async () => {
+  usePlannerPreferences.setState({ home: { id: '24.8000,120.9700', nameZh: '', nameEn: '' } });
+  const api = await renderApp('plan?origin=TRA:1000', { routes: { '/plans': buildPlanResults() } });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Home, Point on the map' }));
+
+  expect(getLastPlanParams(api).get('destination')).toBe('24.8000,120.9700');
+});
+
+test('a total with an unknown part reads "from"', async () => {
+  await openPlanner(
+    buildPlanResults([
+      { ...buildPlan(), fare: { amount: 1490, isPartial: true, isApproximate: false } },
+    ]),
+  );
+
+  expect(await screen.findByText('from $1,490 · Direct')).toBeOnTheScreen();
+});
+
+test.each([
+  [3, 1],
+  [4, 0],
+])('a wait of %d min shows %d tight transfers', async (waitMin, expectedCount) => {
+  await openPlanner(
+    buildPlanResults([
+      buildPlan([buildLeg('08:10', '08:30'), buildLeg('08:34', '09:20', { waitMin })]),
+    ]),
+  );
+
+  await userEvent.press(await screen.findByText('08:10 – 09:20'));
+
+  expect(screen.queryAllByText('Tight transfer')).toHaveLength(expectedCount);
+});
+
+test('an empty result says why', async () => {
+  await openPlanner({ ...buildPlanResults([]), emptyReason: 'noStopNearDestination' });
+
+  expect(await screen.findByText('No stop near the destination')).toBeOnTheScreen();
+});
+
+test('a shared plan holds no coordinates', async () => {
+  const shareText = jest.fn();
+  await renderApp('plans/plan-1?origin=25.0466,121.5175&destination=TRA:1210', {
+    routes: { '/plans': buildPlanResults() },
+    services: { shareText },
+  });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Share' }));
+
+  expect(shareText).toHaveBeenCalledWith(
+    'Mon, Mar 8 · 08:10 – 09:20 · Direct\n08:10 Local 123 · Taipei → Hsinchu',
+  );
 });
