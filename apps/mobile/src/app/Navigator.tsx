@@ -1,25 +1,34 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
 import {
   DefaultTheme,
   getFocusedRouteNameFromRoute,
   NavigationContainer,
   type Theme,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { StackParamList, TabParamList } from '../navigation/screens';
+import { useIsTwoColumn } from '../navigation/columns';
+import type { TabParamList } from '../navigation/screens';
 import { useAppTheme, type AppTheme } from '../theme/theme';
+import { KeyboardShortcuts } from './KeyboardShortcuts';
 import { createLinking } from './linking';
-import { SCREENS, TABS, type Tab } from './routes';
+import { TABS } from './routes';
+import { hidesTabBar } from './StackLayout';
+import { TabStack } from './TabStack';
 
 const TAB_BAR_HEIGHT = 56;
+const SIDE_RAIL_OPTIONS: BottomTabNavigationOptions = {
+  tabBarPosition: 'left',
+  tabBarVariant: 'material',
+};
 
 const Tabs = createBottomTabNavigator<TabParamList>();
-const Stack = createNativeStackNavigator<StackParamList>();
 
 function createNavigationTheme({ colors, dark }: AppTheme): Theme {
   return {
@@ -36,38 +45,31 @@ function createNavigationTheme({ colors, dark }: AppTheme): Theme {
   };
 }
 
-function TabStack({ tab }: { tab: Tab }): ReactElement {
-  return (
-    <Stack.Navigator initialRouteName={tab.rootScreen} screenOptions={{ headerShown: false }}>
-      {SCREENS.map(({ name, component }) => (
-        <Stack.Screen key={name} name={name} component={component} />
-      ))}
-    </Stack.Navigator>
-  );
-}
-
 export function Navigator(): ReactElement {
   const { t } = useTranslation();
   const theme = useAppTheme();
   const { bottom } = useSafeAreaInsets();
+  const isTwoColumn = useIsTwoColumn();
   const [linking] = useState(createLinking);
+  const [isReady, setIsReady] = useState(false);
   return (
     <NavigationContainer
       linking={linking}
       theme={createNavigationTheme(theme)}
+      onReady={() => setIsReady(true)}
       documentTitle={{ enabled: false }}
     >
       <Tabs.Navigator
         screenOptions={({ route }) => {
-          const screenName = getFocusedRouteNameFromRoute(route);
-          const isHidden = SCREENS.find(({ name }) => name === screenName)?.hidesTabBar;
+          const isHidden = hidesTabBar(getFocusedRouteNameFromRoute(route));
+          const tabBarStyle = isHidden ? styles.hidden : { height: TAB_BAR_HEIGHT + bottom };
           return {
             headerShown: false,
             title: t(`common.tabs.${route.name}`),
             tabBarLabelPosition: 'below-icon',
             tabBarLabelStyle: styles.tabLabel,
             tabBarInactiveTintColor: theme.colors.onSurfaceVariant,
-            tabBarStyle: isHidden ? styles.hidden : { height: TAB_BAR_HEIGHT + bottom },
+            ...(isTwoColumn ? SIDE_RAIL_OPTIONS : { tabBarStyle }),
           };
         }}
       >
@@ -81,6 +83,7 @@ export function Navigator(): ReactElement {
           </Tabs.Screen>
         ))}
       </Tabs.Navigator>
+      {isReady && <KeyboardShortcuts />}
     </NavigationContainer>
   );
 }

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ColumnContext } from '../navigation/columns';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -26,9 +27,11 @@ interface Props {
 }
 
 export function ScreenHeader({ title, subtitle, children, isRoot }: Props): ReactElement {
+  const isBesideParent = use(ColumnContext)?.isBesideParent;
+  const hasBackButton = !isRoot && !isBesideParent;
   return (
-    <View style={[styles.header, isRoot && styles.rootHeader]}>
-      {!isRoot && <BackButton />}
+    <View style={[styles.header, !hasBackButton && styles.indented]}>
+      {hasBackButton && <BackButton />}
       <View style={styles.titles}>
         <AppText role="heading" variant={isRoot ? 'screenTitle' : 'header'}>
           {title}
@@ -49,6 +52,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.xs,
     paddingRight: SPACING.sm,
   },
-  rootHeader: { paddingLeft: SPACING.md },
+  indented: { paddingLeft: SPACING.md },
   titles: { flex: 1, marginLeft: SPACING.xs },
 });

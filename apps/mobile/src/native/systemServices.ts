@@ -1,5 +1,6 @@
 import type { SystemServices } from '../services/system';
+import { NativeCommandKeyListener } from './NativeCommandKeyListener';
 
 export function createNativeSystemServices(): SystemServices {
-  return {};
+  return { CommandKeyListener: NativeCommandKeyListener };
 }

@@ -11,6 +11,10 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useAppNavigation } from '../../navigation/screens';
+import { AlertsRow } from '../alerts/AlertsRow';
+import { HistoryRow } from '../history/HistoryRow';
+import { PlannerSettingsRow } from '../planner/PlannerSettingsRow';
+import { TrackingSettingsRow } from '../tracking/TrackingSettingsRow';
 import { useSettings } from './store';
 
 export function MoreScreen(): ReactElement {
@@ -20,6 +24,10 @@ export function MoreScreen(): ReactElement {
   return (
     <Screen header={<ScreenHeader isRoot title={t('common.tabs.MoreTab')} />}>
       <ScrollContent>
+        <Card isDivided>
+          <HistoryRow />
+          <AlertsRow />
+        </Card>
         <SectionHeader title={t('settings.title')} />
         <Card isDivided>
           <ListRow
@@ -34,6 +42,8 @@ export function MoreScreen(): ReactElement {
             value={t(`settings.languages.${language}`)}
             onPress={() => navigation.navigate('Language')}
           />
+          <TrackingSettingsRow />
+          <PlannerSettingsRow />
         </Card>
         <Footnote text={t('settings.credit')} />
       </ScrollContent>

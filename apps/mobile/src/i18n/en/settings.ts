@@ -16,5 +16,9 @@ export const settings: typeof source = {
     'zh-Hant': '繁體中文',
     en: 'English',
   },
+  tablet: {
+    noSelection: 'Choose something on the left to see it here',
+    keyboardHint: 'With a keyboard: ⌘F searches and ⌘1–5 switch tabs. Ctrl works too.',
+  },
   credit: 'Data from the Ministry of Transportation’s TDX platform',
 };
