@@ -16,6 +16,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createPersistOptions, createQueryClient } from '../api/queryClient';
 import { useQueryLifecycle } from '../api/useQueryLifecycle';
 import { MessageBar } from '../components/MessageBar';
+import { PremiumHost } from '../features/premium/PremiumHost';
 import { ServicesContext, type Services } from '../services/services';
 import { CrashScreen } from './CrashScreen';
 import { Navigator } from './Navigator';
@@ -53,6 +54,7 @@ export function App({ services, startup, Wrapper = Fragment }: Props): ReactElem
               <ErrorBoundary FallbackComponent={CrashScreen} onReset={() => queryClient.clear()}>
                 <Wrapper>
                   <Navigator />
+                  <PremiumHost />
                 </Wrapper>
               </ErrorBoundary>
               <MessageBar />

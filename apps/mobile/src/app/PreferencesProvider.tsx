@@ -11,6 +11,7 @@ import {
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
+import { usePersonalization } from '../features/premium/personalization';
 import { useSettings } from '../features/settings/store';
 import { i18n, resolveLanguage } from '../i18n/i18n';
 import { createTheme } from '../theme/theme';
@@ -18,11 +19,12 @@ import { createTheme } from '../theme/theme';
 /** Applies the rider's theme, text size and language. */
 export function PreferencesProvider({ children }: PropsWithChildren): ReactElement {
   const settings = useSettings();
+  const { colorTheme } = usePersonalization();
   const systemScheme = useColorScheme();
   const isDark = (settings.theme === 'system' ? systemScheme : settings.theme) === 'dark';
   const theme = useMemo(
-    () => createTheme(isDark, settings.textScale),
-    [isDark, settings.textScale],
+    () => createTheme(isDark, settings.textScale, colorTheme),
+    [isDark, settings.textScale, colorTheme],
   );
   const systemLanguage = resolveLanguage(useLocales()[0].languageCode);
   const language = settings.language === 'system' ? systemLanguage : settings.language;

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
+import { COLOR_THEMES, type ColorTheme } from './colorThemes';
 import { DARK_COLORS, LIGHT_COLORS, type ColorRole } from './tokens';
 
 const LARGE_TEXT_SCALE = 1.4;
@@ -14,9 +15,15 @@ export interface AppTheme extends MD3Theme {
 }
 
 /** Sets every role that Paper's components read, so that none of its purple shows through. */
-export function createTheme(isDark: boolean, textScale: number): AppTheme {
+export function createTheme(
+  isDark: boolean,
+  textScale: number,
+  colorTheme: ColorTheme = 'ocean',
+): AppTheme {
   const base = isDark ? MD3DarkTheme : MD3LightTheme;
-  const [colors, inverse] = isDark ? [DARK_COLORS, LIGHT_COLORS] : [LIGHT_COLORS, DARK_COLORS];
+  const light = { ...LIGHT_COLORS, ...COLOR_THEMES[colorTheme].light };
+  const dark = { ...DARK_COLORS, ...COLOR_THEMES[colorTheme].dark };
+  const [colors, inverse] = isDark ? [dark, light] : [light, dark];
   const { surface } = colors;
   return {
     ...base,

@@ -1,6 +1,9 @@
-export type HomeSection = 'modes' | 'alerts' | 'favorites' | 'nearby';
+import { usePersonalization, type HomeSection } from './personalization';
+
+export type { HomeSection };
 
 /** Home's visible sections, in order. */
 export function useHomeSections(): HomeSection[] {
-  return ['modes', 'alerts', 'favorites', 'nearby'];
+  const { sectionOrder, hiddenSections } = usePersonalization();
+  return sectionOrder.filter((section) => !hiddenSections.includes(section));
 }

@@ -1,1 +1,91 @@
-export const premium = {};
+export const premium = {
+  title: '島航 Premium',
+  summary: '無廣告、8 小時即時模式、自訂配色',
+  activeSummary: '已訂閱，感謝你的支持',
+  staysFree: '搜尋與路線規劃永遠免費',
+  benefits: {
+    noAds: {
+      title: '沒有廣告',
+      body: '每個畫面都只有你要的資訊。',
+    },
+    liveMode: {
+      title: '8 小時即時模式',
+      body: '鎖定畫面倒數從 1 小時延長到 8 小時。',
+    },
+    themes: {
+      title: '主題配色',
+      body: '五種配色，都有淺色與深色。',
+    },
+    home: {
+      title: '自訂首頁',
+      body: '調整區塊順序，隱藏用不到的內容。',
+    },
+  },
+  plans: {
+    yearly: {
+      name: '年繳',
+      price: '{{price}}／年',
+    },
+    monthly: {
+      name: '月繳',
+      price: '{{price}}／月',
+    },
+  },
+  subscribe: '訂閱',
+  waiting: '等待商店回應…',
+  restore: '回復購買',
+  manage: '管理訂閱',
+  terms:
+    '費用由你的 App Store 或 Google Play 帳號支付。訂閱會自動續訂，除非在到期前至少 24 小時於商店取消。',
+  active: 'Premium 使用中',
+  activeUntil: 'Premium 使用中，本期至 {{date}}',
+  expired: 'Premium 已到期。你的配色與首頁設定都還在，續訂就會恢復。',
+  offline: '目前離線。連上網路後即可查看方案。',
+  noPrices: '無法從商店取得價格',
+  outcomes: {
+    purchased: '訂閱完成，歡迎使用 Premium。',
+    restored: '已回復你的訂閱。',
+    pending: '付款尚待確認，完成後會自動開通 Premium。',
+    cancelled: '已取消購買，沒有扣款。',
+    nothingToRestore: '這個商店帳號沒有有效的訂閱。',
+    failed: '購買沒有完成。請確認付款方式後再試一次。',
+    storeUnavailable: '無法連上商店，請稍後再試。',
+  },
+  ads: {
+    label: '廣告',
+    title: '長途也不怕坐過站',
+    body: 'Premium 讓鎖定畫面倒數陪你 8 小時。',
+  },
+  rewarded: {
+    title: '今天不看廣告',
+    watch: '看一段影片',
+    active: '至 23:59',
+    offer: '看一段影片，今天不再顯示廣告',
+    remaining: '還有 {{seconds}} 秒',
+    close: '關閉影片',
+    hint: '看完影片，今天 23:59 前都不會有廣告。',
+    completed: '今天 23:59 前不會顯示廣告',
+    failed: '影片沒有播完，廣告會照常顯示',
+    offline: '需要網路才能播放影片',
+  },
+  personalization: {
+    title: '配色與首頁',
+    locked: '訂閱後即可更換配色、調整首頁',
+    homeSections: '首頁區塊',
+    moveUp: '上移「{{name}}」',
+    moveDown: '下移「{{name}}」',
+    themes: {
+      ocean: '海洋藍',
+      lake: '湖水綠',
+      taro: '芋頭紫',
+      blossom: '山櫻紅',
+      slate: '石板灰',
+    },
+    sections: {
+      modes: '交通工具',
+      alerts: '營運通阻',
+      favorites: '常用',
+      nearby: '附近',
+    },
+  },
+};

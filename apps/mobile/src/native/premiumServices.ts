@@ -1,5 +1,0 @@
-import type { PremiumServices } from '../services/premium';
-
-export function createNativePremiumServices(): PremiumServices {
-  return {};
-}
