@@ -1,1 +1,1 @@
-"""The alerts domain."""
+"""Service alerts of the rail and metro operators."""

@@ -1,5 +1,4 @@
-from fastapi import APIRouter
-
+from daohang.alerts.router import router
 from daohang.domain import Domain
 
-ALERTS_DOMAIN = Domain(APIRouter())
+ALERTS_DOMAIN = Domain(router)

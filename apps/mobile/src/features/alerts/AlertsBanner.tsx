@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 
-export function AlertsBanner(): ReactElement | null {
-  return null;
+import { AlertSummary } from './AlertSummary';
+import { useActiveAlerts } from './queries';
+
+export function AlertsBanner(): ReactElement {
+  return <AlertSummary alerts={useActiveAlerts()} />;
 }

@@ -1,4 +1,5 @@
-import type { ScreenDefinition } from '../../navigation/screens';
+import { defineScreen } from '../../navigation/screens';
+import { AlertsScreen } from './AlertsScreen';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
@@ -6,4 +7,4 @@ declare module '../../navigation/screens' {
   }
 }
 
-export const alertsScreens: ScreenDefinition[] = [];
+export const alertsScreens = [defineScreen('Alerts', AlertsScreen, { path: 'alerts' })];

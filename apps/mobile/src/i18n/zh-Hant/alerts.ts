@@ -1,1 +1,24 @@
-export const alerts = {};
+export const alerts = {
+  title: '營運通阻',
+  activeCount: '{{total}} 則',
+  summary: '{{operator}}：{{title}}',
+  summaryWithMore: '{{operator}}：{{title}}（另有 {{total}} 則）',
+  view: '查看',
+  otherOperators: '其他系統',
+  allOperators: '各系統狀態',
+  normal: '正常營運',
+  unknown: '無法取得狀態',
+  suspended: '停駛',
+  disrupted: '營運異常',
+  since: '{{start}} 起',
+  until: '預計至 {{end}}',
+  officialNotice: '官方公告',
+  openFailed: '無法開啟連結。',
+  feedFailed: '部分系統的公告暫時無法取得。',
+  notProvided: '{{operators}}未提供通阻資料，請參考官方公告。',
+  listSeparator: '、',
+  noDisruptions: {
+    title: '目前沒有通阻',
+    body: '下列系統都正常營運。',
+  },
+};
