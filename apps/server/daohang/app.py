@@ -20,6 +20,7 @@ from daohang.etag import EtagMiddleware
 from daohang.feed_cache.cache import FeedCache
 from daohang.refresh import reload_dataset, start_scheduler
 from daohang.registry import DOMAINS, INDEX_BUILDERS
+from daohang.response_cache import ResponseCacheMiddleware, create_response_cache
 from daohang.settings import Settings
 from daohang.tdx.client import create_http_client
 from daohang.upstream import create_upstream
@@ -31,7 +32,8 @@ def create_services(
     database = Database(settings.database_url)
     upstream = create_upstream(settings, create_http_client(transport), clock)
     feeds = FeedCache(upstream, database.async_engine, clock)
-    return Services(clock, database, upstream, feeds, DatasetStore(database.engine, INDEX_BUILDERS))
+    datasets = DatasetStore(database.engine, INDEX_BUILDERS)
+    return Services(clock, database, upstream, feeds, datasets, create_response_cache(clock))
 
 
 async def close_services(services: Services) -> None:
@@ -72,6 +74,7 @@ def create_app(services: Services, refreshes_daily: bool = True) -> FastAPI:
     app = create_api(run_services)
     app.state.services = services
     requests_per_second = services.upstream.settings.client_requests_per_second
+    app.add_middleware(ResponseCacheMiddleware, services.responses)
     app.add_middleware(ClientLimitMiddleware, services.clock, requests_per_second)
     app.add_middleware(metrics.MetricsMiddleware)
     return app

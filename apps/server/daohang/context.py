@@ -9,6 +9,7 @@ from daohang.clock import Clock
 from daohang.database import Database
 from daohang.dataset import Dataset, DatasetStore
 from daohang.feed_cache.cache import FeedCache
+from daohang.response_cache import ResponseCache
 from daohang.timetable.timetable import Timetable
 from daohang.upstream import Upstream
 
@@ -22,6 +23,7 @@ class Services:
     upstream: Upstream
     feeds: FeedCache
     datasets: DatasetStore
+    responses: ResponseCache
 
 
 @dataclass(frozen=True)

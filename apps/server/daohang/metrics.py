@@ -45,7 +45,8 @@ class MetricsMiddleware:
 
         async def send_and_record(message: Message) -> None:
             if message["type"] == "http.response.start":
-                route = scope["route"].path if "route" in scope else "unmatched"
+                fallback = "cached" if scope.get("is_cache_hit") else "unmatched"
+                route = scope["route"].path if "route" in scope else fallback
                 duration_sec = time.perf_counter() - started_at
                 REQUEST_SECONDS.labels(route, message["status"]).observe(duration_sec)
             await send(message)

@@ -38,6 +38,7 @@ def create_controls_router(
             clock.set_time(change.now.timestamp())
         if change.fault:
             fake.fault, fake.fault_path = change.fault, change.fault_path
+        services.responses.clear()
         if not change.keeps_cache:
             await services.feeds.clear_payloads()
         return await get_controls()

@@ -112,6 +112,7 @@ def api_session():
 def api(api_session):
     """The API on the whole fake network at 08:00 with no cached feed; see `api.fake`."""
     api_session.portal.call(api_session.app.state.services.feeds.clear_payloads)
+    api_session.app.state.services.responses.clear()
     api_session.fake.clock.now = parse_time("08:00")
     api_session.fake.fault, api_session.fake.fault_path = "none", ""
     api_session.fake.request_counts.clear()

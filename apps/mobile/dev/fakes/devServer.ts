@@ -7,7 +7,11 @@ export const FAULTS = [
   'timeout',
   'serverError',
   'rateLimit',
+  'unauthorized',
   'emptyBody',
+  'htmlBody',
+  'truncatedBody',
+  'malformedRow',
   'stale',
 ] as const;
 

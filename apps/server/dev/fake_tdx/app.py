@@ -1,16 +1,15 @@
 """Authentication and faults in front of each domain's feeds."""
 
-import asyncio
 from collections.abc import Awaitable, Callable
 from urllib.parse import parse_qsl
 
 from fastapi import FastAPI, Request, Response
 from fastapi.middleware.gzip import GZipMiddleware
-from fastapi.responses import JSONResponse, PlainTextResponse
+from fastapi.responses import JSONResponse
 
-from daohang.tdx.client import TIMEOUT_SEC
 from daohang.tdx.token import TOKEN_PATH
 from dev.fake_tdx import afr, alerts, bikes, bus, fares, freeway, metro, taipei_metro, thsr, tra
+from dev.fake_tdx.faults import respond_with_fault
 from dev.fake_tdx.state import FakeState
 
 FEED_MODULES = (tra, thsr, afr, metro, taipei_metro, fares, alerts, bus, bikes, freeway)
@@ -18,7 +17,6 @@ FEED_MODULES = (tra, thsr, afr, metro, taipei_metro, fares, alerts, bus, bikes, 
 CLIENT_ID = "daohang-dev"
 CLIENT_SECRET = "daohang-dev-secret"
 ACCESS_TOKEN = "daohang-dev-token"
-DELAY_SEC = 3
 
 
 async def issue_token(request: Request) -> JSONResponse:
@@ -30,7 +28,7 @@ async def issue_token(request: Request) -> JSONResponse:
     )
 
 
-async def apply_fault(
+async def guard_request(
     request: Request, call_next: Callable[[Request], Awaitable[Response]]
 ) -> Response:
     state: FakeState = request.app.state.fake
@@ -43,24 +41,13 @@ async def apply_fault(
         and request.headers.get("Authorization") != f"Bearer {ACCESS_TOKEN}"
     ):
         return JSONResponse({"message": "invalid token"}, 401)
-    match state.get_fault(path):
-        case "serverError":
-            return PlainTextResponse("Internal Server Error", 500)
-        case "rateLimit":
-            return JSONResponse({"message": "API rate limit exceeded"}, 429)
-        case "emptyBody":
-            return JSONResponse([])
-        case "delay":
-            await asyncio.sleep(DELAY_SEC)
-        case "timeout":
-            await asyncio.sleep(TIMEOUT_SEC + DELAY_SEC)
-    return await call_next(request)
+    return await respond_with_fault(state.get_fault(path), lambda: call_next(request))
 
 
 def create_fake_tdx(state: FakeState) -> FastAPI:
     app = FastAPI(openapi_url=None)
     app.state.fake = state
-    app.middleware("http")(apply_fault)
+    app.middleware("http")(guard_request)
     app.add_middleware(GZipMiddleware, compresslevel=1)
     app.post(TOKEN_PATH)(issue_token)
     for module in FEED_MODULES:

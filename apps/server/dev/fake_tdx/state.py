@@ -8,7 +8,19 @@ from fastapi import Depends, Request
 
 from daohang.clock import Clock
 
-Fault = Literal["none", "delay", "timeout", "serverError", "rateLimit", "emptyBody", "stale"]
+Fault = Literal[
+    "none",
+    "delay",
+    "timeout",
+    "serverError",
+    "rateLimit",
+    "unauthorized",
+    "emptyBody",
+    "htmlBody",
+    "truncatedBody",
+    "malformedRow",
+    "stale",
+]
 
 STALE_AGE_SEC = 180
 
