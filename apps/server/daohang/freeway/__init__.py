@@ -1,1 +1,1 @@
-"""The freeway domain."""
+"""Freeway speeds, detectors, live cameras and speed cameras."""

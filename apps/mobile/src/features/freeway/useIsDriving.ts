@@ -1,0 +1,5 @@
+import { useDrive } from './store';
+
+export function useIsDriving(): boolean {
+  return useDrive((state) => state.drive !== null);
+}
