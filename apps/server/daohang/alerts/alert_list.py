@@ -8,6 +8,9 @@ from daohang.context import RequestContext
 from daohang.timetable.enums import Operator, qualify_id
 from daohang.timetable.timetable import Timetable
 
+# After this long without a successful request, a feed cannot vouch for normal service.
+MAX_AGE_SEC = 300
+
 
 async def build_alert_list(context: RequestContext) -> AlertList:
     results = await asyncio.gather(*(read_source(context, operator) for operator in Operator))
@@ -30,8 +33,14 @@ async def read_source(
     snapshot = await context.feeds.get_snapshot(feed)
     if snapshot is None:
         return AlertSource(operator=operator, live_status="unavailable", updated_at=None), []
-    updated_at = to_datetime(snapshot.updated_at)
-    return AlertSource(operator=operator, live_status="live", updated_at=updated_at), snapshot.data
+    # An operator's own time can be days old on a normal day, so it says nothing about the feed.
+    confirmed_at = context.feeds.get_confirmed_at(feed)
+    source = AlertSource(
+        operator=operator,
+        live_status="live" if context.now - confirmed_at <= MAX_AGE_SEC else "unavailable",
+        updated_at=to_datetime(confirmed_at),
+    )
+    return source, snapshot.data
 
 
 def describe_alert(report: AlertReport, operator: Operator, timetable: Timetable) -> Alert:

@@ -23,6 +23,7 @@ class AlertSource(LiveResponse):
     """One operator's feed. Only a `live` source without alerts means normal service."""
 
     operator: Operator
+    updated_at: datetime | None = Field(description="The last successful request to the feed.")
 
 
 class AlertList(Schema):

@@ -61,6 +61,10 @@ class FeedCache:
         is_expired = self._measure_age_sec(entry.confirmed_at) > EXPIRY_SEC + feed.interval_sec
         return None if is_expired else entry.snapshot
 
+    def get_confirmed_at(self, feed: Feed[Any]) -> float:
+        """Return the instant of the last successful request, once `feed` has a snapshot."""
+        return self._entries[feed.key].confirmed_at
+
     async def wait_for_refreshes(self) -> None:
         await asyncio.gather(*self._list_refresh_tasks(), return_exceptions=True)
 

@@ -39,3 +39,12 @@ def test_failed_feed_is_unavailable_while_others_stay_live(api, fault):
 
 def test_operator_without_feed_is_not_provided(api):
     assert get_source_statuses(api)["AFR"] == "notProvided"
+
+
+@pytest.mark.parametrize(("time", "expected_status"), [("08:05", "live"), ("08:06", "unavailable")])
+def test_cached_feed_is_unavailable_after_five_minutes_of_failure(api, time, expected_status):
+    api.get("/alerts")
+    api.fake.fault = "serverError"
+    api.fake.clock.now = parse_time(time)
+
+    assert get_source_statuses(api)["THSR"] == expected_status
