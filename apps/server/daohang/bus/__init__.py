@@ -1,1 +1,1 @@
-"""The bus domain."""
+"""City buses and intercity coaches."""

@@ -20,6 +20,7 @@ class Service:
     runs_on_holidays: bool | None
     added_dates: frozenset[date]
     removed_dates: frozenset[date]
+    is_exclusive: bool = False
 
 
 class Calendar:

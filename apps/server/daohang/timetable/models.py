@@ -85,6 +85,15 @@ class PatternRow(ImportedRow):
     details: Mapped[dict[str, Any]] = mapped_column(default_factory=dict)
 
 
+class RunTimesRow(ImportedRow):
+    """Measured run times that replace a pattern's own; None if the source has none."""
+
+    __tablename__ = "run_times"
+
+    pattern_id: Mapped[str] = mapped_column(primary_key=True)
+    run_times_sec: Mapped[list[int] | None]
+
+
 class ServiceRow(ImportedRow):
     """The dates on which trips run; see `Calendar.is_service_active`."""
 
@@ -96,6 +105,8 @@ class ServiceRow(ImportedRow):
     runs_on_holidays: Mapped[bool | None] = mapped_column(default=None)
     added_dates: Mapped[list[date]] = mapped_column(default_factory=list)
     removed_dates: Mapped[list[date]] = mapped_column(default_factory=list)
+    # On `added_dates`, its trips replace every other trip of their patterns.
+    is_exclusive: Mapped[bool] = mapped_column(default=False)
 
 
 class TripRow(ImportedRow):
