@@ -34,9 +34,9 @@ songshan|松山車站|Songshan Station|25.0497|121.5780
 qingdao|臺北車站(青島)|Taipei Main Station (Qingdao)|25.0447|121.5179
 hospital|臺大醫院|NTU Hospital|25.0412|121.5191
 cks|中正紀念堂|Chiang Kai-shek Memorial Hall|25.0362|121.5186
-yongkang|信義永康街口(捷運東門站)|Xinyi & Yongkang Intersection (MRT Dongmen Station)|25.0337|121.5298
+yongkang|信義永康街口(捷運東門站)|Xinyi & Yongkang Intersection (MRT Dongmen)|25.0337|121.5298
 daan-park|大安森林公園|Daan Forest Park|25.0333|121.5360
-taipei-101|捷運台北101/世貿站(信義)|MRT Taipei 101/World Trade Center Station (Xinyi)|25.0331|121.5634
+taipei-101|捷運台北101/世貿站(信義)|MRT Taipei 101/World Trade Center (Xinyi)|25.0331|121.5634
 jiantan|捷運劍潭站|MRT Jiantan Station|25.0845|121.5252
 shilin|捷運士林站(中正)|MRT Shilin Station (Zhongzheng)|25.0947|121.5262
 soochow|東吳大學(錢穆故居)|Soochow University (Ch'ien Mu House)|25.0966|121.5433
