@@ -9,6 +9,9 @@ const TRAIN = {
   trainType: 'Local',
   route: LOCAL_ROUTE,
   via: null,
+  stoppingType: null,
+  requiresTicket: false,
+  nonReservedCars: null,
   origin: SONGSHAN,
   destination: HSINCHU,
 } as const;
@@ -71,6 +74,7 @@ export function buildTrain(
       estimatedArrivalTime: null,
       hasPassed: stopIndex === 0,
       interchangeOperators: [],
+      interchangeRoutes: [],
     })),
     position: {
       trainNo: '123',

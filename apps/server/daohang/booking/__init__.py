@@ -1,1 +1,1 @@
-"""The booking domain."""
+"""Deep links into the operators' booking apps."""

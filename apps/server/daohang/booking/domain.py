@@ -1,5 +1,4 @@
-from fastapi import APIRouter
-
+from daohang.booking.router import router
 from daohang.domain import Domain
 
-BOOKING_DOMAIN = Domain(APIRouter())
+BOOKING_DOMAIN = Domain(router)

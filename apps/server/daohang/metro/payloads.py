@@ -1,8 +1,6 @@
 """TDX's shapes for metro and light rail. `DestinationStaionID` is the source's spelling."""
 
-from typing import Annotated
-
-from msgspec import Meta, field
+from msgspec import field
 
 from daohang.rail.payloads import (
     LinePayload,
@@ -10,7 +8,7 @@ from daohang.rail.payloads import (
     ServiceDayPayload,
     StationOfLinePayload,
 )
-from daohang.tdx.payloads import ClockTime, Payload
+from daohang.tdx.payloads import ClockTime, Payload, Timestamp
 
 
 class MetroLinePayload(LinePayload):
@@ -64,8 +62,9 @@ class RouteTravelTimesPayload(Payload):
 class HeadwayPayload(Payload):
     start_time: ClockTime
     end_time: ClockTime
-    min_headway_mins: Annotated[int, Meta(gt=0)]
-    max_headway_mins: Annotated[int, Meta(gt=0)]
+    # 0 where the operator publishes none.
+    min_headway_mins: int
+    max_headway_mins: int
 
 
 class FrequencyPayload(Payload):
@@ -80,3 +79,13 @@ class FirstLastTrainPayload(Payload):
     first_train_time: ClockTime
     last_train_time: ClockTime
     service_day: ServiceDayPayload
+
+
+class LiveBoardPayload(Payload, kw_only=True):
+    station_id: str = field(name="StationID")
+    destination_id: str = field(name="DestinationStationID")
+    trip_head_sign: str = ""
+    service_status: int = 0
+    # Minutes.
+    estimate_time: int | None = None
+    src_update_time: Timestamp

@@ -179,10 +179,11 @@ def build_headway_rows(
             service_id=service_id,
             start_time=parse_metro_time(headway.start_time),
             end_time=parse_metro_time(headway.end_time),
-            min_headway_sec=headway.min_headway_mins * 60,
+            min_headway_sec=(max(headway.min_headway_mins, 0) or headway.max_headway_mins) * 60,
             max_headway_sec=headway.max_headway_mins * 60,
         )
         for headway in frequency.headways
+        if headway.max_headway_mins > 0
     ]
     if rows:
         # A band excludes its end, but the last train leaves at the end of the last band.

@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 
 from daohang.clock import to_datetime
-from daohang.rail.schemas import Direction
+from daohang.rail.schemas import Direction, StoppingType
 from daohang.timetable.entities import Pattern, Run, StopTime
 from daohang.timetable.enums import Operator, get_local_id
 from daohang.timetable.overlay import Overlay
@@ -13,11 +13,25 @@ from daohang.timetable.schemas import describe_route, describe_stop
 DIRECTIONS: dict[Operator | None, tuple[Direction, Direction]] = {
     Operator.TRA: ("clockwise", "counterclockwise"),
     Operator.THSR: ("southbound", "northbound"),
+    Operator.AFR: ("uphill", "downhill"),
 }
+# A THSR train that serves at most this share of the stations on its way is a direct one.
+DIRECT_STOP_SHARE = 0.5
 
 
 def get_direction(pattern: Pattern) -> Direction:
     return DIRECTIONS[pattern.route.operator][bool(pattern.direction)]
+
+
+def get_stopping_type(pattern: Pattern) -> StoppingType | None:
+    """Classify a THSR train by the stations that it passes; the source has no such field."""
+    if pattern.route.operator != Operator.THSR:
+        return None
+    passed_count = len(pattern.details["passed_distances_m"])
+    if passed_count == 0:
+        return "local"
+    stop_share = len(pattern.stops) / (len(pattern.stops) + passed_count)
+    return "direct" if stop_share <= DIRECT_STOP_SHARE else "express"
 
 
 def estimate_time(scheduled_at: int, delay_min: int | None) -> datetime | None:
@@ -35,6 +49,9 @@ def get_summary_fields(run: Run) -> dict[str, Any]:
         "train_type": pattern.route.name_en,
         "route": describe_route(pattern.route),
         "via": pattern.details.get("via"),
+        "stopping_type": get_stopping_type(pattern),
+        "requires_ticket": run.trip.details.get("requires_ticket", False),
+        "non_reserved_cars": run.trip.details.get("non_reserved_cars") or None,
         "origin": describe_stop(pattern.stops[0]),
         "destination": describe_stop(pattern.stops[-1]),
     }

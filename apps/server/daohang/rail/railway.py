@@ -140,6 +140,10 @@ def build_schedule_rows(
                 arrival_times=list(train.arrival_times),
                 departure_times=list(train.departure_times),
                 is_cancelled=train.is_cancelled,
+                details={
+                    "requires_ticket": train.requires_ticket,
+                    "non_reserved_cars": train.non_reserved_cars,
+                },
             )
         )
     return [*patterns.values(), *services.values(), *trips]

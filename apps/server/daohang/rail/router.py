@@ -9,13 +9,17 @@ from daohang.errors import NotFoundError
 from daohang.network.stations import build_station_index
 from daohang.rail.board import build_board
 from daohang.rail.live import get_overlay
-from daohang.rail.schemas import RailBoard, TrainDetail
+from daohang.rail.schemas import RailBoard, ThsrBoard, TrainDetail
 from daohang.rail.station_ids import to_stop_id
+from daohang.rail.thsr_board import build_thsr_board
+from daohang.rail.thsr_seats import SEAT_FEED
 from daohang.rail.train_detail import build_train_detail
 from daohang.schemas import MAX_ID_LENGTH, InstantParameter
+from daohang.timetable.entities import Run
 from daohang.timetable.enums import Operator
 from daohang.timetable.overlay import Overlay
 from daohang.timetable.position import locate_run
+from daohang.timetable.timetable import Timetable
 
 router = APIRouter()
 
@@ -33,8 +37,16 @@ async def get_tra_board(
 @router.get("/boards/thsr/{stationId}")
 async def get_thsr_board(
     context: Context, station_id: StationId, start_time: StartTime = None
+) -> ThsrBoard:
+    board = await get_board(context, Operator.THSR, station_id, start_time)
+    return build_thsr_board(context.dataset, board, await context.feeds.get_snapshot(SEAT_FEED))
+
+
+@router.get("/boards/afr/{stationId}")
+async def get_afr_board(
+    context: Context, station_id: StationId, start_time: StartTime = None
 ) -> RailBoard:
-    return await get_board(context, Operator.THSR, station_id, start_time)
+    return await get_board(context, Operator.AFR, station_id, start_time)
 
 
 @router.get("/trains/{trainNo}")
@@ -49,12 +61,18 @@ async def get_train(
         context.timetable.check_date(service_date, "serviceDate")
     overlay = await get_overlay(context, operator)
     service_date = service_date or get_current_service_date(context, operator, train_no, overlay)
-    run = context.timetable.find_run(operator, train_no, service_date)
+    run = get_run(context.timetable, operator, train_no, service_date)
+    return build_train_detail(context.dataset, run, overlay, context.now)
+
+
+def get_run(timetable: Timetable, operator: Operator, train_no: str, service_date: date) -> Run:
+    """Return the run that the request parameter `trainNo` names, or raise a 404."""
+    run = timetable.find_run(operator, train_no, service_date)
     if run is None:
         raise NotFoundError(
             f"{operator} trainNo={train_no} does not run on {service_date}", "trainNo"
         )
-    return build_train_detail(context.dataset, run, overlay, context.now)
+    return run
 
 
 async def get_board(

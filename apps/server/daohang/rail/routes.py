@@ -7,6 +7,7 @@ TRA_COLOR = "#1B4F9C"
 FAST_LOCAL_COLOR = "#1C7140"
 EXPRESS_COLOR = "#B3362B"
 THSR_COLOR = "#C8500A"
+AFR_COLOR = "#8C3B2E"
 
 OTHER_TRAIN_TYPE = "other"
 # By `TrainTypeCode`, because the timetable's own type names carry rolling-stock notes.
@@ -23,6 +24,7 @@ TRA_TRAIN_TYPES = {
     OTHER_TRAIN_TYPE: ("台鐵", "TRA", TRA_COLOR),
 }
 THSR_ROUTE_ID = qualify_id(Operator.THSR, "train")
+AFR_ROUTE_ID = qualify_id(Operator.AFR, "train")
 
 
 def get_tra_route_id(train_type_code: str) -> str:
@@ -54,3 +56,7 @@ def build_tra_routes() -> list[RouteRow]:
 
 def build_thsr_routes() -> list[RouteRow]:
     return [build_route_row(THSR_ROUTE_ID, Operator.THSR, "高鐵", "THSR", THSR_COLOR)]
+
+
+def build_afr_routes() -> list[RouteRow]:
+    return [build_route_row(AFR_ROUTE_ID, Operator.AFR, "林鐵", "Forest Railway", AFR_COLOR)]

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import date, datetime
 from typing import Literal
 
@@ -10,7 +11,11 @@ from daohang.timetable.overlay import CallStatus
 from daohang.timetable.position import PositionSource
 from daohang.timetable.schemas import RouteSummary, StopName
 
-Direction = Literal["clockwise", "counterclockwise", "southbound", "northbound"]
+Direction = Literal[
+    "clockwise", "counterclockwise", "southbound", "northbound", "uphill", "downhill"
+]
+StoppingType = Literal["local", "express", "direct"]
+SeatStatus = Literal["available", "limited", "full"]
 Via = Literal["mountain", "coast", "chengzhui"]
 TrainPhase = Literal["notStarted", "running", "finished", "cancelled"]
 
@@ -23,6 +28,9 @@ class TrainSummary(Schema):
     train_type: str
     route: RouteSummary
     via: Via | None
+    stopping_type: StoppingType | None = Field(description="THSR only.")
+    requires_ticket: bool = Field(description="A TRA train that takes no stored-value card.")
+    non_reserved_cars: list[int] | None = Field(description="THSR only; null if unknown.")
     origin: StopName
     destination: StopName
 
@@ -52,8 +60,37 @@ class RailBoard(LiveResponse):
     station: Station
     directions: list[BoardDirection]
     rows_per_direction: int = Field(description="The most rows that a direction has in each list.")
-    departures: list[TrainDeparture]
+    departures: Sequence[TrainDeparture]
     arrivals: list[TrainDeparture]
+
+
+class OnwardStop(Schema):
+    """A later stop of a train, with the seats from the board's station to it; null if unknown."""
+
+    station_id: str
+    arrival_time: datetime
+    standard: SeatStatus | None
+    business: SeatStatus | None
+
+
+class ThsrDeparture(TrainDeparture):
+    onward_stops: list[OnwardStop]
+
+
+class ThsrDestination(StopName):
+    """Fares are adult singles in New Taiwan dollars, or null if unknown."""
+
+    station_id: str
+    direction: Direction
+    standard_fare: int | None
+    business_fare: int | None
+    non_reserved_fare: int | None
+
+
+class ThsrBoard(RailBoard):
+    departures: Sequence[ThsrDeparture]
+    destinations: list[ThsrDestination]
+    seat_source: LiveResponse = Field(description="THSR updates seats every 10 minutes.")
 
 
 class TrainStop(TrainCall, StopName):
@@ -65,6 +102,7 @@ class TrainStop(TrainCall, StopName):
     estimated_arrival_time: datetime | None
     has_passed: bool
     interchange_operators: list[Operator]
+    interchange_routes: list[RouteSummary] = Field(description="The metro lines among them.")
 
 
 class TrainPosition(Schema):

@@ -30,6 +30,8 @@ class Train:
     arrival_times: tuple[int, ...]
     departure_times: tuple[int, ...]
     is_cancelled: bool
+    requires_ticket: bool = False
+    non_reserved_cars: tuple[int, ...] = ()
 
 
 def parse_train(
@@ -76,6 +78,8 @@ def list_stored_trains(timetable: Timetable, service_date: date) -> list[Train]:
             arrival_times=tuple(trip.arrival_times.tolist()),
             departure_times=tuple(trip.departure_times.tolist()),
             is_cancelled=trip.is_cancelled,
+            requires_ticket=trip.details.get("requires_ticket", False),
+            non_reserved_cars=tuple(trip.details.get("non_reserved_cars", ())),
         )
         for pattern in timetable.patterns
         for trip in timetable.list_active_trips(pattern, service_date)

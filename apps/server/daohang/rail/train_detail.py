@@ -4,10 +4,11 @@ from daohang.clock import to_datetime
 from daohang.dataset import Dataset
 from daohang.rail.describe import estimate_time, get_call_fields, get_summary_fields
 from daohang.rail.schemas import TrainDetail, TrainPhase, TrainPosition, TrainStop
-from daohang.timetable.entities import Run, StopTime
+from daohang.timetable.entities import Route, Run, Stop, StopTime
+from daohang.timetable.enums import TransitMode
 from daohang.timetable.overlay import TIMETABLE_ONLY, Overlay
 from daohang.timetable.position import RunPosition, locate_run
-from daohang.timetable.schemas import describe_stop
+from daohang.timetable.schemas import describe_route, describe_stop
 
 
 def build_train_detail(dataset: Dataset, run: Run, overlay: Overlay, now: float) -> TrainDetail:
@@ -60,7 +61,21 @@ def describe_train_stop(
         ),
         has_passed=has_passed,
         interchange_operators=sorted({operator for operator in operators if operator}),
+        interchange_routes=[describe_route(route) for route in list_metro_routes(dataset, stop)],
     )
+
+
+def list_metro_routes(dataset: Dataset, stop: Stop) -> list[Route]:
+    routes = (
+        pattern.route
+        for interchange in dataset.interchanges[stop]
+        for pattern, _ in dataset.timetable.list_calls(interchange.stop)
+    )
+    return [
+        route
+        for route in dict.fromkeys(routes)
+        if route.mode == TransitMode.METRO and not route.details["is_express"]
+    ]
 
 
 def describe_position(run: Run, position: RunPosition) -> TrainPosition:

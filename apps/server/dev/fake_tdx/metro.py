@@ -3,6 +3,7 @@ from itertools import pairwise, permutations
 from fastapi import APIRouter
 from fastapi.responses import JSONResponse
 
+from dev.fake_tdx import klrt_positions
 from dev.fake_tdx.metro_network import (
     FIRST_TIME,
     LINES,
@@ -10,8 +11,10 @@ from dev.fake_tdx.metro_network import (
     FakeCalls,
     get_run_sec,
     list_calls,
+    list_next_trains,
     list_routes,
 )
+from dev.fake_tdx.state import SourceTime
 from dev.fake_tdx.wire import (
     Row,
     format_clock_time,
@@ -19,9 +22,11 @@ from dev.fake_tdx.wire import (
     format_shape,
     format_station,
     format_station_order,
+    format_timestamp,
 )
 
 router = APIRouter(prefix="/api/basic/v2/Rail/Metro")
+router.include_router(klrt_positions.router)
 
 WORKDAYS = dict.fromkeys(("Monday", "Tuesday", "Wednesday", "Thursday", "Friday"), True)
 HOLIDAYS = dict.fromkeys(("Saturday", "Sunday", "NationalHolidays"), True)
@@ -146,6 +151,29 @@ async def get_first_and_last_trains(system: str) -> list[Row]:
         for calls in list_calls(system, is_holiday=False)
         if not calls.route.has_timetable
     ]
+
+
+@router.get("/LiveBoard/{system}")
+async def get_live_board(now: SourceTime, system: str) -> JSONResponse:
+    return JSONResponse(
+        [
+            {
+                "StationID": calls.station.id,
+                "DestinationStationID": calls.destination.id,
+                "TripHeadSign": format_head_sign(calls),
+                "ServiceStatus": 0,
+                "EstimateTime": wait_sec // 60,
+                "SrcUpdateTime": format_timestamp(now),
+            }
+            for calls, trains in list_next_trains(system, now)
+            for _, wait_sec in trains[:2]
+        ]
+    )
+
+
+def format_head_sign(calls: FakeCalls) -> str:
+    is_loop = calls.route.station_ids[0] == calls.route.station_ids[-1]
+    return ("順行", "逆行")[calls.direction] if is_loop else f"往{calls.destination.name_zh}"
 
 
 def format_station_timetable(calls: FakeCalls, service_day: Row) -> Row:

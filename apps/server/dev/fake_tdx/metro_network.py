@@ -2,19 +2,24 @@
 
 import csv
 import math
+from collections.abc import Iterator
 from dataclasses import dataclass
 from functools import cache
 from itertools import accumulate, pairwise
 from pathlib import Path
 
-from daohang.clock import parse_service_time
+from daohang.clock import get_midnight, parse_service_time, to_date
 from daohang.geometry import measure_distance_m
+from daohang.metro.service_days import DAY_BOUNDARY_TIME
 from dev.fake_tdx.wire import FakeStation
 
 FIRST_TIME = parse_service_time("06:00")
 LAST_TIME = parse_service_time("24:00")
 HOLIDAY_EXTRA_HEADWAY_MIN = 2
 SPEED_M_PER_MIN = 900
+SATURDAY = 5
+MAX_DELAY_SEC = 50
+LIVE_WINDOW_SEC = 1800
 
 
 def read_stations() -> dict[str, dict[str, FakeStation]]:
@@ -133,3 +138,15 @@ def list_calls(system: str, is_holiday: bool) -> list[FakeCalls]:
                 times = range(FIRST_TIME + offset, LAST_TIME + offset + 1, headway_sec)
                 calls.append(FakeCalls(route, direction, station, stations[-1], times))
     return calls
+
+
+def list_next_trains(system: str, now: int) -> Iterator[tuple[FakeCalls, list[tuple[int, int]]]]:
+    """Yield each platform's trains of the next half hour, as (index in the day, wait) pairs."""
+    service_date = to_date(now - DAY_BOUNDARY_TIME)
+    service_time = now - get_midnight(service_date)
+    for calls in list_calls(system, is_holiday=service_date.weekday() >= SATURDAY):
+        waits_sec = (
+            (index, time + (index * 37 + calls.direction * 11) % MAX_DELAY_SEC - service_time)
+            for index, time in enumerate(calls.times)
+        )
+        yield calls, [train for train in waits_sec if 0 <= train[1] <= LIVE_WINDOW_SEC]

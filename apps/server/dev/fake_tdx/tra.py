@@ -7,50 +7,18 @@ from fastapi.responses import JSONResponse
 from daohang.clock import ONE_DAY, get_midnight, to_date
 from dev.fake_tdx.state import SourceTime
 from dev.fake_tdx.tra_network import LINES, ROUND_ISLAND_TERMINUS, STATIONS, list_trains
-from dev.fake_tdx.trains import FakeTrain, format_stop_times
+from dev.fake_tdx.trains import EVERY_DAY, FakeTrain, create_network_router, format_train
 from dev.fake_tdx.wire import (
-    Row,
-    format_name,
-    format_shape,
-    format_station,
-    format_station_order,
     format_timestamp,
     pick_number,
     respond_with_wrapper,
 )
 
 router = APIRouter(prefix="/api/basic/v3/Rail/TRA")
+router.include_router(create_network_router([*STATIONS.values(), ROUND_ISLAND_TERMINUS], LINES))
 
 CANCELLED_TRAIN_NO = "4109"
 LIVE_BOARD_WINDOW_SEC = 1800
-WEEKDAY_NAMES = ("Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday")
-
-
-@router.get("/Station")
-async def get_stations(now: SourceTime) -> JSONResponse:
-    rows = [format_station(station) for station in (*STATIONS.values(), ROUND_ISLAND_TERMINUS)]
-    return respond_with_wrapper("Stations", rows, now)
-
-
-@router.get("/Line")
-async def get_lines(now: SourceTime) -> JSONResponse:
-    rows = [
-        {"LineID": line_id, "LineName": format_name(name_zh, name_en)}
-        for line_id, (name_zh, name_en, _) in LINES.items()
-    ]
-    return respond_with_wrapper("Lines", rows, now)
-
-
-@router.get("/StationOfLine")
-async def get_station_orders(now: SourceTime) -> JSONResponse:
-    rows = [format_station_order(line_id, stations) for line_id, (*_, stations) in LINES.items()]
-    return respond_with_wrapper("StationOfLines", rows, now)
-
-
-@router.get("/Shape")
-async def get_shapes(now: SourceTime) -> JSONResponse:
-    rows = [format_shape(line_id, stations) for line_id, (*_, stations) in LINES.items()]
-    return respond_with_wrapper("Shapes", rows, now)
 
 
 @router.get("/DailyTrainTimetable/TrainDate/{train_date}")
@@ -60,8 +28,7 @@ async def get_daily_timetable(now: SourceTime, train_date: date) -> JSONResponse
 
 @router.get("/GeneralTrainTimetable")
 async def get_general_timetable(now: SourceTime) -> JSONResponse:
-    service_day = dict.fromkeys(WEEKDAY_NAMES, 1)
-    rows = [{**format_train(train), "ServiceDay": service_day} for train in list_trains()]
+    rows = [{**format_train(train), "ServiceDay": EVERY_DAY} for train in list_trains()]
     return respond_with_wrapper("TrainTimetables", rows, now)
 
 
@@ -101,18 +68,6 @@ async def get_station_live_board(now: SourceTime) -> JSONResponse:
         if 0 <= call.departure_time - service_time <= LIVE_BOARD_WINDOW_SEC
     ]
     return respond_with_wrapper("StationLiveBoards", rows, now)
-
-
-def format_train(train: FakeTrain) -> Row:
-    return {
-        "TrainInfo": {
-            "TrainNo": train.train_no,
-            "Direction": train.direction,
-            "TrainTypeCode": train.type_code,
-            "TripLine": train.trip_line,
-        },
-        "StopTimes": format_stop_times(train),
-    }
 
 
 def list_train_clocks(now: int) -> Iterator[tuple[FakeTrain, int]]:

@@ -12,6 +12,8 @@ export const rail: typeof source = {
     counterclockwise: 'Anticlockwise',
     southbound: 'Southbound',
     northbound: 'Northbound',
+    uphill: 'Uphill',
+    downhill: 'Downhill',
   },
   directionToward: 'Via {{name}}',
   via: {

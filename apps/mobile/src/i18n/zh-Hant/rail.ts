@@ -10,6 +10,8 @@ export const rail = {
     counterclockwise: '逆行',
     southbound: '南下',
     northbound: '北上',
+    uphill: '上山',
+    downhill: '下山',
   },
   directionToward: '{{direction}} 往{{name}}',
   via: {
