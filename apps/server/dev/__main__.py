@@ -62,7 +62,8 @@ async def serve(dev_settings: DevSettings, database_url: str) -> None:
     clock = AdjustableClock(get_start_time(dev_settings))
     fake = FakeState(clock)
     fake_port = dev_settings.dev_api_port + 1
-    fake_server = create_server(create_fake_tdx(fake), "127.0.0.1", fake_port)
+    fake_tdx = create_fake_tdx(fake, dev_settings.dev_synthetic_stop_count)
+    fake_server = create_server(fake_tdx, "127.0.0.1", fake_port)
     fake_task = asyncio.create_task(fake_server.serve())
     if dev_settings.tdx_client_id:
         settings = load_settings(Settings, database_url=database_url)

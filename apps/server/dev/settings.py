@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from pydantic import HttpUrl, SecretStr
+from pydantic import Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from daohang.settings import Settings
@@ -17,6 +17,7 @@ class DevSettings(BaseSettings):
     dev_host: str = "127.0.0.1"
     # The fake TDX takes the next port.
     dev_api_port: int = 8000
+    dev_synthetic_stop_count: int = Field(default=0, ge=0, le=500_000)
 
 
 def create_fake_settings(database_url: str, fake_url: str) -> Settings:

@@ -11,6 +11,7 @@ from daohang.tdx.token import TOKEN_PATH
 from dev.fake_tdx import afr, alerts, bikes, bus, fares, freeway, metro, taipei_metro, thsr, tra
 from dev.fake_tdx.faults import respond_with_fault
 from dev.fake_tdx.state import FakeState
+from dev.fake_tdx.synthetic_city import create_synthetic_router
 
 FEED_MODULES = (tra, thsr, afr, metro, taipei_metro, fares, alerts, bus, bikes, freeway)
 
@@ -44,12 +45,14 @@ async def guard_request(
     return await respond_with_fault(state.get_fault(path), lambda: call_next(request))
 
 
-def create_fake_tdx(state: FakeState) -> FastAPI:
+def create_fake_tdx(state: FakeState, synthetic_stop_count: int = 0) -> FastAPI:
     app = FastAPI(openapi_url=None)
     app.state.fake = state
     app.middleware("http")(guard_request)
     app.add_middleware(GZipMiddleware, compresslevel=1)
     app.post(TOKEN_PATH)(issue_token)
+    if synthetic_stop_count:
+        app.include_router(create_synthetic_router(synthetic_stop_count))
     for module in FEED_MODULES:
         app.include_router(module.router)
     return app

@@ -11,6 +11,8 @@ from daohang.clock import DAY_SEC, to_datetime
 
 Row = dict[str, Any]
 
+WEEKDAY_NAMES = ("Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday")
+
 
 @dataclass(frozen=True)
 class FakeStation:
