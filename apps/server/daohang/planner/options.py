@@ -1,74 +1,163 @@
-"""Chooses the few paths that a rider would compare."""
+"""Chooses and labels the few journeys that a rider would compare."""
 
-from daohang.planner.paths import Access, Path, Router
+from collections.abc import Callable, Iterable
+from typing import NamedTuple
+
+from daohang.planner.journeys import Journey
+from daohang.planner.modes import ROAD_MODES
+from daohang.planner.schemas import PlanLabel
 
 MAX_OPTION_COUNT = 5
-MAX_SEARCH_COUNT = 10
-# A path must save this much time to justify each further ride.
-RIDE_PENALTY_SEC = 300
-# An option with fewer rides is dropped once it takes this much longer than the fastest.
+
+# Effort is the time that a rider would give up to be spared something.
+RIDE_EFFORT_SEC = 300
+ROAD_RIDE_EFFORT_SEC = 420
+WALK_EFFORT_SEC_PER_M = 0.4
+DRIVE_EFFORT_SEC_PER_M = 0.08
+# How much of a rival's lead at one end of the trip offsets a journey's lead at the other.
+LEAD_OFFSET_FACTOR = 0.25
+
+
+class Criterion(NamedTuple):
+    """A reason to offer a journey that is slower than the others."""
+
+    label: PlanLabel
+    # Lower is better; None is unknown.
+    measure: Callable[[Journey], int | None]
+    min_saving: int
+    # The journey may take this many times as long as the fastest, plus `DURATION_MARGIN_SEC`.
+    max_duration_factor: float
+
+
+def get_whole_fare(journey: Journey) -> int | None:
+    fare = journey.total_fare
+    return fare.amount if fare and not fare.is_partial else None
+
+
 MAX_DURATION_FACTOR = 3
-MAX_DURATION_MARGIN_SEC = 1800
+DURATION_MARGIN_SEC = 900
+CRITERIA = (
+    Criterion("fewestTransfers", lambda journey: max(journey.ride_count, 1), 1, 1.5),
+    Criterion("cheapest", get_whole_fare, 15, MAX_DURATION_FACTOR),
+    Criterion("leastWalking", lambda journey: journey.walk_m, 300, 1.25),
+)
+MIN_SAVING_RATIO = 0.15
 
 
-def find_options_after(
-    router: Router, origin: Access, destination: Access, start_time: int
-) -> list[Path]:
-    """Return departures from `start_time` on, each leaving as late as its arrival allows."""
-    paths: set[Path] = set()
-    for _ in range(MAX_SEARCH_COUNT):
-        found_paths = [
-            router.find_latest_paths(origin, destination, path.arrival_time, len(path.rides))[-1]
-            for path in router.find_earliest_paths(origin, destination, start_time)
-        ]
-        paths.update(found_paths)
-        if not found_paths or len(filter_paths(paths)) > MAX_OPTION_COUNT:
-            break
-        start_time = min(path.departure_time for path in found_paths) + 1
-    return filter_paths(paths)[:MAX_OPTION_COUNT]
-
-
-def find_options_before(
-    router: Router, origin: Access, destination: Access, end_time: int
-) -> list[Path]:
-    """Return the last arrivals until `end_time`, each arriving as early as its departure allows."""
-    paths: set[Path] = set()
-    for _ in range(MAX_SEARCH_COUNT):
-        found_paths = [
-            router.find_earliest_paths(origin, destination, path.departure_time, len(path.rides))[
-                -1
-            ]
-            for path in router.find_latest_paths(origin, destination, end_time)
-        ]
-        paths.update(found_paths)
-        if not found_paths or len(filter_paths(paths)) > MAX_OPTION_COUNT:
-            break
-        end_time = max(path.arrival_time for path in found_paths) - 1
-    return filter_paths(paths)[-MAX_OPTION_COUNT:]
-
-
-def filter_paths(paths: set[Path]) -> list[Path]:
-    """Drop dominated and absurdly slow paths; order the rest by departure."""
-    shortest_sec = min((path.arrival_time - path.departure_time for path in paths), default=0)
-    max_duration_sec = shortest_sec * MAX_DURATION_FACTOR + MAX_DURATION_MARGIN_SEC
-    kept_paths = (
-        path
-        for path in paths
-        if path.arrival_time - path.departure_time <= max_duration_sec
-        and not any(is_dominated(path, other) for other in paths)
+def measure_effort_sec(journey: Journey) -> float:
+    rides_sec = sum(
+        ROAD_RIDE_EFFORT_SEC if segment.mode in ROAD_MODES else RIDE_EFFORT_SEC
+        for segment in journey.segments
     )
-    unique_paths = {(path.departure_time, path.arrival_time): path for path in kept_paths}
-    return [unique_paths[times] for times in sorted(unique_paths)]
+    drive_m = sum(link.distance_m for link in journey.links if link and link.mode != "walk")
+    return rides_sec + journey.walk_m * WALK_EFFORT_SEC_PER_M + drive_m * DRIVE_EFFORT_SEC_PER_M
 
 
-def is_dominated(path: Path, other: Path) -> bool:
-    extra_ride_count = len(path.rides) - len(other.rides)
-    departure_gain_sec = path.departure_time - other.departure_time
-    arrival_gain_sec = other.arrival_time - path.arrival_time
-    if extra_ride_count > 0:
-        gain_sec = max(departure_gain_sec, 0) + max(arrival_gain_sec, 0)
-        return gain_sec < extra_ride_count * RIDE_PENALTY_SEC
-    is_no_better = departure_gain_sec <= 0 and arrival_gain_sec <= 0
-    return (
-        extra_ride_count == 0 and is_no_better and (departure_gain_sec < 0 or arrival_gain_sec < 0)
+def measure_cost_sec(journey: Journey) -> float:
+    return journey.duration_sec + measure_effort_sec(journey)
+
+
+def measure_lead_sec(journey: Journey, other: Journey) -> int:
+    """Return how much later `journey` leaves than `other`, plus how much sooner it arrives."""
+    departure_lead_sec = max(journey.depart_at - other.depart_at, 0)
+    return departure_lead_sec + max(other.arrive_at - journey.arrive_at, 0)
+
+
+def drop_dominated(journeys: Iterable[Journey]) -> list[Journey]:
+    """Keep each journey whose lead over every other is worth its extra effort."""
+    efforts_sec = {journey: measure_effort_sec(journey) for journey in journeys}
+
+    def is_dominated(journey: Journey, other: Journey) -> bool:
+        offset_sec = LEAD_OFFSET_FACTOR * measure_lead_sec(other, journey)
+        extra_effort_sec = efforts_sec[journey] - efforts_sec[other]
+        return measure_lead_sec(journey, other) - offset_sec < extra_effort_sec
+
+    return [
+        journey
+        for journey in efforts_sec
+        if not any(is_dominated(journey, other) for other in efforts_sec)
+    ]
+
+
+def list_regular_options(journeys: list[Journey]) -> list[Journey]:
+    """Return the journeys that earn a place by their times: one for each main run."""
+    options: dict[object, Journey] = {}
+    for journey in sorted(drop_dominated(journeys), key=measure_cost_sec):
+        if all(has_distinct_times(journey, option) for option in options.values()):
+            options.setdefault(journey.main_run, journey)
+    return list(options.values())
+
+
+def has_distinct_times(journey: Journey, other: Journey) -> bool:
+    return (journey.depart_at, journey.arrive_at) != (other.depart_at, other.arrive_at)
+
+
+def is_pointless_transfer(journey: Journey, journeys: list[Journey]) -> bool:
+    """Test whether a direct journey leaves no earlier and arrives no later."""
+    return journey.ride_count > 1 and any(
+        other.ride_count == 1 and measure_lead_sec(journey, other) == 0 for other in journeys
     )
+
+
+def select_options(journeys: list[Journey], is_backward: bool) -> list[Journey]:
+    """Return the options nearest to the requested time, and the best by each criterion."""
+
+    def rank(journey: Journey) -> int:
+        return -journey.arrive_at if is_backward else journey.depart_at
+
+    candidates = [item for item in journeys if not is_pointless_transfer(item, journeys)]
+    options = sorted(list_regular_options(candidates), key=rank)[:MAX_OPTION_COUNT]
+    if not options:
+        return []
+    fastest = find_fastest(options, is_backward)
+    # An alternative must not be far behind the page, or the next page would skip options.
+    last_rank = max(map(rank, options)) + fastest.duration_sec // 2
+    candidates = [item for item in candidates if rank(item) <= last_rank]
+    kept_options = {fastest}
+    for criterion in CRITERIA:
+        best = find_best(criterion, candidates, fastest)
+        holder = find_best(criterion, options, fastest)
+        if best and is_saving(criterion, best, holder or fastest):
+            options.append(best)
+            kept_options.add(best)
+        elif holder:
+            kept_options.add(holder)
+    options = list(dict.fromkeys(options))
+    options.sort(key=lambda option: (option not in kept_options, rank(option)))
+    return options[:MAX_OPTION_COUNT]
+
+
+def find_fastest(options: list[Journey], is_backward: bool) -> Journey:
+    """Return the earliest arrival, or the latest departure of a backward search."""
+    if is_backward:
+        return max(options, key=lambda option: (option.depart_at, -option.arrive_at))
+    return min(options, key=lambda option: (option.arrive_at, -option.depart_at))
+
+
+def find_best(criterion: Criterion, journeys: list[Journey], fastest: Journey) -> Journey | None:
+    """Return the journey that saves most over `fastest` without taking too long, if any."""
+    max_duration_sec = fastest.duration_sec * criterion.max_duration_factor + DURATION_MARGIN_SEC
+    best = fastest
+    for journey in sorted(journeys, key=measure_cost_sec):
+        if journey.duration_sec <= max_duration_sec and is_saving(criterion, journey, best):
+            best = journey
+    return None if best is fastest else best
+
+
+def is_saving(criterion: Criterion, journey: Journey, other: Journey) -> bool:
+    value, other_value = criterion.measure(journey), criterion.measure(other)
+    if value is None or other_value is None:
+        return False
+    return other_value - value >= max(criterion.min_saving, other_value * MIN_SAVING_RATIO)
+
+
+def label_options(options: list[Journey], is_backward: bool) -> dict[Journey, list[PlanLabel]]:
+    labels: dict[Journey, list[PlanLabel]] = {option: [] for option in options}
+    if len(options) < 2:
+        return labels
+    fastest = find_fastest(options, is_backward)
+    labels[fastest].append("fastest")
+    for criterion in CRITERIA:
+        if best := find_best(criterion, options, fastest):
+            labels[best].append(criterion.label)
+    return labels

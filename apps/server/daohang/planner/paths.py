@@ -1,132 +1,91 @@
-"""Runs the kernel in either direction of time and reads its labels back as paths."""
+"""Runs the kernel between two endpoints, in either direction of time."""
 
-from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
+from collections.abc import Sequence
 from typing import NamedTuple
 
-import numpy as np
-
-from daohang.planner.arrays import (
-    Block,
-    Integers,
-    NetworkArrays,
-    Transfer,
-    pack_arrays,
-    reverse_block,
-    reverse_transfer,
-)
-from daohang.planner.raptor import NONE, UNREACHED, Labels, search_earliest_arrivals
+from daohang.planner.arrays import Reversible, Schedule, Transfers, pack_schedule
+from daohang.planner.raptor import UNREACHED, Terminal, search_earliest_arrivals
+from daohang.planner.tracing import list_ride_tables
 
 MAX_RIDE_COUNT = 6
-
-# Seconds between an endpoint and each stop from which it can be reached.
-Access = Mapping[int, int]
+ALL_MODES_MASK = -1
+# Beyond any timetable, yet far enough below `UNREACHED` that no unlinked stop passes it.
+NO_TIME_LIMIT = UNREACHED // 2
+# numba compiles for each length of a tuple, so the schedules are padded to one length.
+SCHEDULE_COUNT = 6
+EMPTY_SCHEDULE = pack_schedule(0, [])
 
 
 class Ride(NamedTuple):
+    schedule: int
     block: int
     trip: int
     board_position: int
     alight_position: int
+    board_stop: int
+    alight_stop: int
+    board_time: int
+    alight_time: int
 
 
-@dataclass(frozen=True)
-class Path:
-    """Times are at the endpoints, so they include access and egress."""
+class Path(NamedTuple):
+    """Times are at the endpoints, so they include the first and last mile."""
 
     departure_time: int
     arrival_time: int
     rides: tuple[Ride, ...]
 
 
-class Router:
+class Direction(NamedTuple):
+    schedules: tuple[Schedule, ...]
+    transfers: Transfers
+    source: Terminal
+    target: Terminal
+
+
+class PathFinder:
     def __init__(
-        self, stop_count: int, blocks: Sequence[Block], transfers: Sequence[Transfer]
+        self,
+        schedules: Sequence[Reversible[Schedule]],
+        transfers: Reversible[Transfers],
+        origin: Terminal,
+        destination: Terminal,
+        mode_mask: int = ALL_MODES_MASK,
     ) -> None:
-        self._stop_count = stop_count
-        self._blocks = blocks
-        self._forward = pack_arrays(stop_count, blocks, transfers)
-        self._backward = pack_arrays(
-            stop_count, [*map(reverse_block, blocks)], [*map(reverse_transfer, transfers)]
-        )
+        schedules = [*schedules, *[EMPTY_SCHEDULE] * (SCHEDULE_COUNT - len(schedules))]
+        forward = tuple(schedule.forward for schedule in schedules)
+        backward = tuple(schedule.backward for schedule in schedules)
+        self._forward = Direction(forward, transfers.forward, origin, destination)
+        self._backward = Direction(backward, transfers.backward, destination, origin)
+        self._origin, self._destination, self._mode_mask = origin, destination, mode_mask
 
     def find_earliest_paths(
-        self,
-        origin: Access,
-        destination: Access,
-        start_time: int,
-        max_ride_count: int = MAX_RIDE_COUNT,
+        self, start_time: int, end_time: int = NO_TIME_LIMIT, max_ride_count: int = MAX_RIDE_COUNT
     ) -> list[Path]:
         """Return the earliest arrival for each ride count that improves it, fewest rides first."""
-        ride_lists = self._search(self._forward, origin, destination, start_time, max_ride_count)
-        return [self._build_path(rides, origin, destination) for rides in ride_lists]
+        return self._search(self._forward, start_time, end_time, max_ride_count)
 
     def find_latest_paths(
-        self,
-        origin: Access,
-        destination: Access,
-        end_time: int,
-        max_ride_count: int = MAX_RIDE_COUNT,
+        self, end_time: int, start_time: int = -NO_TIME_LIMIT, max_ride_count: int = MAX_RIDE_COUNT
     ) -> list[Path]:
         """Return the latest departure for each ride count that improves it, fewest rides first."""
-        ride_lists = self._search(self._backward, destination, origin, -end_time, max_ride_count)
-        return [
-            self._build_path([*map(self._reverse_ride, reversed(rides))], origin, destination)
-            for rides in ride_lists
-        ]
+        return self._search(self._backward, -end_time, -start_time, max_ride_count)
 
     def _search(
-        self,
-        network: NetworkArrays,
-        source: Access,
-        target: Access,
-        start_time: int,
-        max_ride_count: int,
-    ) -> list[list[Ride]]:
-        start_times = self._spread({stop: start_time + sec for stop, sec in source.items()})
+        self, direction: Direction, start_time: int, end_time: int, max_ride_count: int
+    ) -> list[Path]:
         labels = search_earliest_arrivals(
-            network, start_times, self._spread(target), max_ride_count
+            *direction, start_time, end_time + 1, self._mode_mask, max_ride_count
         )
-        return [
-            trace_rides(network, labels, ride_count)
-            for ride_count, stop in enumerate(labels.target_stops)
-            if stop != NONE
-        ]
+        tables = list_ride_tables(direction.schedules, direction.transfers, labels)
+        sign = direction.schedules[0].sign
+        return [self._build_path(table.tolist()[::sign]) for table in tables]
 
-    def _spread(self, values_by_stop: Mapping[int, int]) -> Integers:
-        values = np.full(self._stop_count, UNREACHED, np.int32)
-        values[list(values_by_stop)] = list(values_by_stop.values())
-        return values
-
-    def _reverse_ride(self, ride: Ride) -> Ride:
-        last_trip, last_position = (
-            size - 1 for size in self._blocks[ride.block].arrival_times.shape
-        )
-        return Ride(
-            block=ride.block,
-            trip=last_trip - ride.trip,
-            board_position=last_position - ride.alight_position,
-            alight_position=last_position - ride.board_position,
-        )
-
-    def _build_path(self, rides: list[Ride], origin: Access, destination: Access) -> Path:
+    def _build_path(self, rows: list[list[int]]) -> Path:
+        rides = tuple(map(Ride._make, rows))
         first, last = rides[0], rides[-1]
-        first_block, last_block = self._blocks[first.block], self._blocks[last.block]
-        board_time = int(first_block.departure_times[first.trip, first.board_position])
-        alight_time = int(last_block.arrival_times[last.trip, last.alight_position])
         return Path(
-            departure_time=board_time - origin[first_block.stops[first.board_position]],
-            arrival_time=alight_time + destination[last_block.stops[last.alight_position]],
-            rides=tuple(rides),
+            departure_time=first.board_time - self._origin.link_sec.item(first.board_stop),
+            arrival_time=last.alight_time + self._destination.link_sec.item(last.alight_stop),
+            rides=rides,
         )
-
-
-def trace_rides(network: NetworkArrays, labels: Labels, ride_count: int) -> list[Ride]:
-    rides: list[Ride] = []
-    stop = labels.target_stops[ride_count]
-    for round_index in range(ride_count, 0, -1):
-        ride = Ride(*labels.rides[round_index, stop].tolist())
-        rides.insert(0, ride)
-        board_stop = network.block_stops[network.block_offsets[ride.block] + ride.board_position]
-        stop = labels.transfer_origins[round_index - 1, board_stop]
-    return rides

@@ -7,8 +7,9 @@ import numpy as np
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from daohang.planner.arrays import Block, Transfer, split_overtaking_trips
-from daohang.planner.paths import MAX_RIDE_COUNT, Router
+from daohang.planner.arrays import Block, pack_schedule, pack_transfers, split_overtaking_trips
+from daohang.planner.paths import MAX_RIDE_COUNT, PathFinder
+from daohang.planner.raptor import UNREACHED, Terminal
 
 STOP_COUNT = 9
 ORIGIN, DESTINATION = {0: 0, 1: 7}, {8: 0, 7: 5}
@@ -35,8 +36,22 @@ def generate_network(seed):
     return blocks, durations
 
 
-def create_router(blocks, durations):
-    return Router(STOP_COUNT, blocks, [Transfer(*stops, sec) for stops, sec in durations.items()])
+def build_terminal(link_sec):
+    links = np.array([link_sec.get(stop, UNREACHED) for stop in range(STOP_COUNT)], np.int32)
+    return Terminal(links, np.zeros(STOP_COUNT, np.int32))
+
+
+def split_blocks(blocks):
+    return [blocks[::2], blocks[1::2]]
+
+
+def create_finder(blocks, durations):
+    return PathFinder(
+        [pack_schedule(STOP_COUNT, layer) for layer in split_blocks(blocks)],
+        pack_transfers(STOP_COUNT, [(*stops, sec) for stops, sec in durations.items()]),
+        build_terminal(ORIGIN),
+        build_terminal(DESTINATION),
+    )
 
 
 def search_exhaustively(blocks, durations, start_time):
@@ -67,7 +82,7 @@ def search_exhaustively(blocks, durations, start_time):
 def test_earliest_arrivals_equal_exhaustive_search(seed, start_time):
     network = generate_network(seed)
 
-    paths = create_router(*network).find_earliest_paths(ORIGIN, DESTINATION, start_time)
+    paths = create_finder(*network).find_earliest_paths(start_time)
 
     assert {len(path.rides): path.arrival_time for path in paths} == search_exhaustively(
         *network, start_time
@@ -78,24 +93,36 @@ def test_earliest_arrivals_equal_exhaustive_search(seed, start_time):
 def test_no_departure_after_the_latest_arrives_in_time(seed, end_time):
     network = generate_network(seed)
 
-    paths = create_router(*network).find_latest_paths(ORIGIN, DESTINATION, end_time)
+    paths = create_finder(*network).find_latest_paths(end_time)
 
     later_arrivals = search_exhaustively(*network, paths[-1].departure_time + 1 if paths else -100)
     assert min(later_arrivals.values(), default=inf) > end_time
 
 
+def list_paths(blocks, durations):
+    finder = create_finder(blocks, durations)
+    return [*finder.find_earliest_paths(0), *finder.find_latest_paths(300)]
+
+
 @given(st.integers(0, 2**32))
 def test_every_connection_can_be_made(seed):
     blocks, durations = generate_network(seed)
-    router = create_router(blocks, durations)
 
-    paths = [
-        *router.find_earliest_paths(ORIGIN, DESTINATION, 0),
-        *router.find_latest_paths(ORIGIN, DESTINATION, 300),
-    ]
+    for path in list_paths(blocks, durations):
+        for first, second in pairwise(path.rides):
+            transfer_sec = durations[first.alight_stop, second.board_stop]
+            assert first.alight_time + transfer_sec <= second.board_time
 
-    for first, second in (pair for path in paths for pair in pairwise(path.rides)):
-        first_block, second_block = blocks[first.block], blocks[second.block]
-        stops = first_block.stops[first.alight_position], second_block.stops[second.board_position]
-        ready_time = first_block.arrival_times[first.trip, first.alight_position] + durations[stops]
-        assert ready_time <= second_block.departure_times[second.trip, second.board_position]
+
+@given(st.integers(0, 2**32))
+def test_every_ride_is_in_the_schedule(seed):
+    blocks, durations = generate_network(seed)
+
+    for ride in (ride for path in list_paths(blocks, durations) for ride in path.rides):
+        block = split_blocks(blocks)[ride.schedule][ride.block]
+        board, alight = ride.board_position, ride.alight_position
+        assert board < alight
+        assert (block.can_board[board], block.can_alight[alight]) == (True, True)
+        assert (block.stops[board], block.stops[alight]) == (ride.board_stop, ride.alight_stop)
+        assert block.departure_times[ride.trip, board] == ride.board_time
+        assert block.arrival_times[ride.trip, alight] == ride.alight_time
