@@ -27,6 +27,8 @@ class BusRouteSummary(CityName):
     is_coach: bool
     endpoints: list[str] = Field(description="The origin and the destination.")
     endpoints_en: list[str]
+    operator: str = Field(description="Every operator of the route.")
+    operator_en: str
 
 
 class BusPattern(Schema):
@@ -79,7 +81,7 @@ class BusEstimate(Schema):
     eta_sec: int | None = Field(description="Counted from `updatedAt`; only with `normal`.")
     following_eta_sec: int | None = Field(description="The bus after, where the source gives it.")
     is_last_bus: bool
-    scheduled_time: datetime | None = Field(description="The next one; null with `etaSec`.")
+    scheduled_time: datetime | None = Field(description="Null with `etaSec` or `headway`.")
     is_past_midnight: bool = Field(description="`scheduledTime` needs its date.")
     is_derived: bool = Field(description="`scheduledTime` comes from average run times.")
     headway: BusHeadway | None = Field(description="Set while buses run at intervals.")
@@ -143,7 +145,7 @@ class BusStopMarker(StopName):
 
 class BusStopMarkers(Schema):
     stops: list[BusStopMarker]
-    is_truncated: bool = Field(description="Only the best served stops in `bounds` are listed.")
+    is_truncated: bool = Field(description="Only those nearest to the centre are listed.")
 
 
 class BusStopSummary(BusStopMarker, CityName):

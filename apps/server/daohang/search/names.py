@@ -2,14 +2,15 @@
 
 import re
 import unicodedata
-from bisect import bisect_right
 from collections.abc import Iterable
-from itertools import accumulate
 from typing import Generic, TypeVar
+
+import numpy as np
+from numpy.typing import NDArray
 
 ItemT = TypeVar("ItemT")
 
-EXACT, PREFIX, SUBSTRING = range(3)
+EXACT, PREFIX, SUBSTRING, NO_MATCH = range(4)
 
 IGNORED_CHARACTERS = re.compile(r"[\W_ʼ]")
 STATION_SUFFIX = re.compile(r"(?<=.)(火車站|車站|站|(main|train|railway)?station)$")
@@ -26,26 +27,36 @@ class NameIndex(Generic[ItemT]):
     """Finds items by any of their names, with one substring scan over all of them."""
 
     def __init__(self, entries: Iterable[tuple[ItemT, Iterable[str]]]) -> None:
-        self._entries = [
-            (item, name) for item, names in entries for name in dict.fromkeys(map(fold_name, names))
-        ]
-        self._text = SEPARATOR.join(name for _, name in self._entries)
-        self._offsets = [0, *accumulate(len(name) + 1 for _, name in self._entries)]
+        self.items: list[ItemT] = []
+        names, item_indexes = [], []
+        for item, item_names in entries:
+            for name in dict.fromkeys(map(fold_name, set(item_names))):
+                names.append(name)
+                item_indexes.append(len(self.items))
+            self.items.append(item)
+        self._text = SEPARATOR.join(names)
+        self._item_indexes = np.array(item_indexes, np.intp)
+        self._lengths = np.array([len(name) for name in names], np.intp)
+        self._offsets = np.cumsum(self._lengths + 1) - self._lengths - 1
+
+    def rank_items(self, query: str) -> tuple[NDArray[np.intp], NDArray[np.intp]]:
+        """Return the indexes of the matching `items`, and each one's best rank."""
+        folded_query = fold_name(query)
+        # Each match takes the rest of its name, so that a name matches once.
+        pattern = f"{re.escape(folded_query)}[^{SEPARATOR}]*"
+        matches = re.finditer(pattern, self._text) if folded_query else ()
+        offsets = np.fromiter(map(re.Match.start, matches), np.intp)
+        name_indexes = np.searchsorted(self._offsets, offsets, side="right") - 1
+        is_whole = self._lengths[name_indexes] == len(folded_query)
+        is_prefix = offsets == self._offsets[name_indexes]
+        name_ranks = np.select([is_whole, is_prefix], [EXACT, PREFIX], SUBSTRING)
+        ranks = np.full(len(self.items), NO_MATCH)
+        np.minimum.at(ranks, self._item_indexes[name_indexes], name_ranks)
+        item_indexes = np.flatnonzero(ranks != NO_MATCH)
+        return item_indexes, ranks[item_indexes]
 
     def find_matches(self, query: str) -> dict[ItemT, int]:
         """Return each matching item's best rank: `EXACT`, `PREFIX` or `SUBSTRING`."""
-        folded_query = fold_name(query)
-        ranks: dict[ItemT, int] = {}
-        offset = self._text.find(folded_query) if folded_query else -1
-        while offset >= 0:
-            entry_index = bisect_right(self._offsets, offset) - 1
-            item, name = self._entries[entry_index]
-            ranks[item] = min(rank_match(name, folded_query), ranks.get(item, SUBSTRING))
-            offset = self._text.find(folded_query, self._offsets[entry_index + 1])
-        return ranks
-
-
-def rank_match(name: str, query: str) -> int:
-    if name == query:
-        return EXACT
-    return PREFIX if name.startswith(query) else SUBSTRING
+        indexes, ranks = self.rank_items(query)
+        items = [self.items[index] for index in indexes.tolist()]
+        return dict(zip(items, ranks.tolist(), strict=True))
