@@ -28,17 +28,20 @@ class Estimator:
         """Return one estimate for each of a row's `calls` and any without a pattern, best first."""
         estimates = []
         unconfirmed: dict[int, Estimate] = {}
+        confirmed_report_ids = set()
         for call in calls:
             candidates = []
             for report in list_call_reports(self.reports, call):
                 estimate = self._read_report(report, call, calls)
                 if estimate.is_pattern_confirmed:
                     candidates.append(estimate)
+                    confirmed_report_ids.add(id(report))
                 else:
                     unconfirmed[id(report)] = estimate
             best = min(candidates, key=rank_by_evidence, default=None)
             estimates.append(best or self._read_timetable(call))
-        return sorted([*estimates, *unconfirmed.values()], key=rank_by_evidence)
+        estimates += [item for key, item in unconfirmed.items() if key not in confirmed_report_ids]
+        return sorted(estimates, key=rank_by_evidence)
 
     def _read_report(self, report: StopReport, call: Call, row_calls: Sequence[Call]) -> Estimate:
         """A status without a pattern holds for all of them; an arrival belongs to only one."""
@@ -76,9 +79,10 @@ class Estimator:
             self._apply_call(estimate, next_trips.find_call(stop_index))
         elif report.status == "notDeparted":
             self._add_departure(estimate, report, next_trips)
-            # The source's time is for one pattern's bus, which it does not name.
-            if report.sub_route_uid is None and len(row_calls) > 1 and report.eta_sec is not None:
-                estimate.is_pattern_confirmed = False
+            if report.sub_route_uid is None and len(row_calls) > 1:
+                # A time from the source is for an unnamed pattern; none at all rules this one out.
+                has_own_time = report.eta_sec is None and estimate.scheduled_at is not None
+                estimate.is_pattern_confirmed = has_own_time
         elif report.status != "noStop":
             scheduled = next_trips.find_unstarted_call(stop_index)
             self._apply_call(
@@ -86,7 +90,7 @@ class Estimator:
             )
 
     def _add_departure(self, estimate: Estimate, report: StopReport, next_trips: NextTrips) -> None:
-        """Time a bus that has not departed: by the source, or else by the first stop's timetable."""
+        """Time a bus that has not departed: by the source, or else by the timetable."""
         source_at = report.next_bus_at
         if report.eta_sec is not None:
             source_at = report.reported_at + report.eta_sec

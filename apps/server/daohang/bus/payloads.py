@@ -60,7 +60,7 @@ class ShapePayload(Payload):
     direction: int | None = None
 
 
-class ServiceDayPayload(Payload, frozen=True):
+class ServiceDayPayload(Payload):
     monday: bool = False
     tuesday: bool = False
     wednesday: bool = False

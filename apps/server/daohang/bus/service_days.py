@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from datetime import date, timedelta
-from functools import cache
 from typing import NamedTuple
 
 from daohang.bus.payloads import ServiceDayPayload, SpecialDayPayload
@@ -24,7 +23,6 @@ class ServiceDays(NamedTuple):
     is_exclusive: bool = False
 
 
-@cache
 def list_weekdays(flags: ServiceDayPayload) -> tuple[int, ...]:
     values = (
         *(flags.monday, flags.tuesday, flags.wednesday, flags.thursday, flags.friday),
