@@ -1,4 +1,6 @@
-import type { ScreenDefinition } from '../../navigation/screens';
+import { defineScreen } from '../../navigation/screens';
+import { BikeBoardScreen } from './BikeBoardScreen';
+import { BikeStationScreen } from './BikeStationScreen';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
@@ -7,4 +9,7 @@ declare module '../../navigation/screens' {
   }
 }
 
-export const bikesScreens: ScreenDefinition[] = [];
+export const bikesScreens = [
+  defineScreen('BikeBoard', BikeBoardScreen, { path: 'bikes' }),
+  defineScreen('BikeStation', BikeStationScreen, { path: 'bikes/:stationId' }),
+];

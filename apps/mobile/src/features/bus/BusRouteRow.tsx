@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../components/ListRow';
+import { joinDetails, joinPhrases } from '../../i18n/names';
+import { formatEndpoints, getCityName, getRouteNumber, type BusRouteSummary } from './busText';
+import { RouteBadge } from './RouteBadge';
+
+interface Props {
+  route: BusRouteSummary;
+  /** Replaces the route's city. */
+  subtitle?: string;
+  onPress: () => void;
+}
+
+export function BusRouteRow({ route, subtitle, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const number = getRouteNumber(t, route);
+  const endpoints = formatEndpoints(t, route);
+  const details = subtitle ?? joinDetails(t, [getCityName(t, route), route.isLoop && t('bus.loop')]);
+  return (
+    <ListRow
+      leading={<RouteBadge label={number} />}
+      title={endpoints}
+      subtitle={details}
+      accessibilityLabel={joinPhrases(t, [number, endpoints, details])}
+      onPress={onPress}
+    />
+  );
+}
