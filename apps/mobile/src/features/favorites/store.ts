@@ -14,11 +14,12 @@ export interface StationTarget extends Named {
   destinationId?: string;
 }
 
-/** `refId` is the route's ID and the name is its number. With `stop`, its card counts down. */
+/** `refId` is the route's ID and the name is its number. Without `stop`, the nearest is shown. */
 export interface RouteTarget extends Named {
   type: 'route';
   refId: string;
   direction?: number;
+  headsign?: Pick<Schemas['BusDirection'], 'isLoop' | 'destinationZh' | 'destinationEn'>;
   stop?: Named & { stopId: string };
 }
 

@@ -2,11 +2,15 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState, type EmptyStateProps } from '../../components/EmptyState';
 import type { RiderLocation } from './useRiderLocation';
 
+interface Props extends Pick<EmptyStateProps, 'secondaryAction'> {
+  location: RiderLocation;
+}
+
 /** Offers to allow location; renders nothing once it is allowed. */
-export function LocationPrompt({ location }: { location: RiderLocation }): ReactElement | null {
+export function LocationPrompt({ location, secondaryAction }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { permission, requestPermission } = location;
   if (permission === undefined || permission === 'granted') return null;
@@ -19,6 +23,7 @@ export function LocationPrompt({ location }: { location: RiderLocation }): React
         label: t(permission === 'blocked' ? 'location.openSettings' : 'location.allow'),
         onPress: () => void requestPermission(),
       }}
+      secondaryAction={secondaryAction}
     />
   );
 }

@@ -12,6 +12,7 @@ export interface RiderLocation {
   position: Position | undefined;
   /** Permission is granted, but the device has no fix. */
   hasFailed: boolean;
+  retry: () => Promise<unknown>;
   /** Asks for permission, or opens the system's settings if it can no longer be asked for. */
   requestPermission: () => Promise<void>;
 }
@@ -27,7 +28,7 @@ export function useRiderLocation(): RiderLocation {
     staleTime: 0,
   });
   const isGranted = permission === 'granted';
-  const { data: position, isError } = useQuery({
+  const { data: position, isError, refetch: retry } = useQuery({
     ...options,
     queryKey: ['location', 'position'],
     queryFn: () => location.getPosition(),
@@ -38,6 +39,7 @@ export function useRiderLocation(): RiderLocation {
     permission,
     position: isGranted ? position : undefined,
     hasFailed: isGranted && isError && !position,
+    retry,
     async requestPermission() {
       await (permission === 'blocked' ? location.openSettings() : location.requestPermission());
       await checkPermission();

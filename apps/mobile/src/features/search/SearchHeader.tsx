@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Row } from '../../components/Row';
@@ -6,12 +6,25 @@ import { BackButton } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
 import { SPACING } from '../../theme/tokens';
 
-export function SearchHeader(fieldProps: ComponentProps<typeof SearchField>): ReactElement {
+export function SearchHeaderFrame({ children }: PropsWithChildren): ReactElement {
   return (
     <Row gap="xs" style={styles.header}>
       <BackButton />
-      <SearchField {...fieldProps} />
+      {children}
     </Row>
+  );
+}
+
+/** `children` are icon buttons after the field. */
+export function SearchHeader({
+  children,
+  ...fieldProps
+}: PropsWithChildren<ComponentProps<typeof SearchField>>): ReactElement {
+  return (
+    <SearchHeaderFrame>
+      <SearchField {...fieldProps} />
+      {children}
+    </SearchHeaderFrame>
   );
 }
 

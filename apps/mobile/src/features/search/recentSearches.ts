@@ -1,23 +1,25 @@
 import { createPersistedStore } from '../../storage/persistedStore';
-import type { StationSummary } from '../stations/StationRow';
+import { getResultKey, type ResultKind, type SearchResult } from './searchResult';
 
-const MAX_RECENT_COUNT = 6;
+const MAX_STORED_COUNT = 30;
 
-export const useRecentSearches = createPersistedStore<{ stations: StationSummary[] }>({
+export const useRecentSearches = createPersistedStore<{ results: SearchResult[] }>({
   name: 'recentSearches',
   version: 1,
-  initialState: { stations: [] },
+  initialState: { results: [] },
 });
 
-export function addRecentStation({ stopId, operator, nameZh, nameEn }: StationSummary): void {
-  useRecentSearches.setState(({ stations }) => ({
-    stations: [
-      { stopId, operator, nameZh, nameEn },
-      ...stations.filter((station) => station.stopId !== stopId),
-    ].slice(0, MAX_RECENT_COUNT),
+export function addRecentSearch(result: SearchResult): void {
+  useRecentSearches.setState(({ results }) => ({
+    results: [
+      result,
+      ...results.filter((other) => getResultKey(other) !== getResultKey(result)),
+    ].slice(0, MAX_STORED_COUNT),
   }));
 }
 
-export function clearRecentSearches(): void {
-  useRecentSearches.setState({ stations: [] });
+export function clearRecentSearches(kinds: readonly ResultKind[]): void {
+  useRecentSearches.setState(({ results }) => ({
+    results: results.filter(({ kind }) => !kinds.includes(kind)),
+  }));
 }

@@ -3,7 +3,8 @@ import { SearchScreen } from './SearchScreen';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
-    Search: undefined;
+    /** Without `mode`, a text search of everything. */
+    Search: { mode?: 'keypad' | 'bikes' } | undefined;
   }
 }
 

@@ -1,3 +1,71 @@
 import type { bus as source } from '../zh-Hant/bus';
 
-export const bus: typeof source = {};
+export const bus: typeof source = {
+  loop: 'Loop',
+  allPatterns: 'All',
+  routeMap: 'Route map',
+  estimated: 'Estimated',
+  lastBus: 'Last bus',
+  headway: 'every {{minutes}} min',
+  following: 'Then {{time}}',
+  plate: 'bus {{plate}}',
+  nearestStop: 'nearest stop, {{distance}}',
+  favoriteHint: 'See the next bus at this stop on Home',
+  status: {
+    noService: 'No service today',
+    lastGone: 'Last bus gone',
+    noStop: 'Traffic: no stop',
+    notDeparted: 'Not departed',
+    arriving: 'Arriving',
+    unknown: 'No estimate',
+  },
+  headings: {
+    N: 'Northbound',
+    NE: 'Northeast-bound',
+    E: 'Eastbound',
+    SE: 'Southeast-bound',
+    S: 'Southbound',
+    SW: 'Southwest-bound',
+    W: 'Westbound',
+    NW: 'Northwest-bound',
+  },
+  tips: {
+    dismiss: 'Got it',
+    scheduled: {
+      title: 'Grey times are scheduled',
+      body: 'Where a stop has no live estimate yet, you see the timetable’s time, or one worked out from usual running times. The bus may come earlier or later, so get there a little ahead.',
+    },
+    noStop: {
+      title: 'Buses are skipping a stop',
+      body: 'Because of traffic control, roadworks or an event, buses aren’t calling at the marked stop for now. Wait at the stop before or after it, and check the operator’s notices.',
+    },
+  },
+  timetable: {
+    title: 'Today’s timetable',
+    holiday: 'Holiday schedule',
+    previousDay: 'Past midnight from {{date}}',
+    showEarlier: 'Show earlier',
+    arrives: 'Last stop {{time}}',
+    arrivesAbout: 'Last stop about {{time}}',
+    departed: 'Earlier',
+    next: 'Next',
+    footnote: 'Times are scheduled departures from the first stop.',
+    empty: {
+      title: 'No scheduled trips today',
+      body: 'This direction isn’t running today, or its operator publishes no timetable.',
+    },
+  },
+  stop: {
+    open: 'All routes at this stop',
+    nearbyStations: 'Nearby stations',
+    nearbyStops: 'Nearby stops',
+    connectingRoutes: 'Connecting routes',
+    chooseRoutes: 'Choose the routes to show on Home.',
+    allRoutes: 'All routes',
+    save: 'Save',
+    empty: {
+      title: 'No buses leave from here',
+      body: 'This stop may be for getting off only. Try a nearby stop.',
+    },
+  },
+};

@@ -1,1 +1,36 @@
-export const bikes = {};
+export const bikes = {
+  title: '公共單車',
+  search: '搜尋單車站',
+  bikes: '可借',
+  eBikes: '電輔',
+  docks: '可還',
+  bikeCount_one: '可借 {{count}} 輛',
+  bikeCount_other: '可借 {{count}} 輛',
+  eBikeCount_one: '含電輔車 {{count}} 輛',
+  eBikeCount_other: '含電輔車 {{count}} 輛',
+  dockCount_one: '可還 {{count}} 位',
+  dockCount_other: '可還 {{count}} 位',
+  bikesUnknown: '可借數量不明',
+  docksUnknown: '可還數量不明',
+  suspended: '暫停營運',
+  closed: '停止營運',
+  closureHint: '這一站目前無法借車或還車。',
+  neighbors: '附近的單車站',
+  showAll: '顯示全部',
+  filters: {
+    all: '全部',
+    bikes: '有車可借',
+    eBikes: '電輔車',
+    docks: '有位可還',
+    youBike: 'YouBike',
+    moovo: 'Moovo',
+  },
+  empty: {
+    title: '附近沒有單車站',
+    body: '10 公里內沒有 YouBike 或 Moovo 的站點。',
+  },
+  noMatch: {
+    title: '沒有符合的單車站',
+    body: '附近的站點目前都不符合這個條件。',
+  },
+};

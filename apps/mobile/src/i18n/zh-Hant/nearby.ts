@@ -1,1 +1,9 @@
-export const nearby = {};
+export const nearby = {
+  title: '附近',
+  map: '地圖',
+  bikes: '附近單車',
+  allBikes: '更多',
+  showAll: '顯示全部 {{count}} 班',
+  showFewer: '收合',
+  nothingInRange: '500 公尺內目前沒有即將出發的班次，以下是最近的車站。',
+};
