@@ -2,6 +2,7 @@ import { render, screen, userEvent } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 
 import { buildStation } from './test/builders';
+import { buildSearchResults } from './test/busBuilders';
 import { createFakeApi } from './test/fakeApi';
 import { buildBoard, buildDeparture } from './test/railBuilders';
 import './test/phoneLibraryMocks';
@@ -13,7 +14,7 @@ test('the production entry finds a station and shows its board', async () => {
   jest.setSystemTime(new Date('2027-03-08T08:00:00+08:00'));
   const board = buildBoard({ departures: [buildDeparture('08:10')] });
   const api = createFakeApi({
-    '/search': { stations: [buildStation()] },
+    '/search': buildSearchResults({ stations: [buildStation()] }),
     '/boards/tra/1000': board,
   });
   jest.spyOn(globalThis, 'fetch').mockImplementation(api.fetch);

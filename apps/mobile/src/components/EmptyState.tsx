@@ -14,9 +14,10 @@ export interface EmptyStateProps {
   title: string;
   body: string;
   action?: { label: string; onPress: () => void };
+  secondaryAction?: EmptyStateProps['action'];
 }
 
-export function EmptyState({ icon, title, body, action }: EmptyStateProps): ReactElement {
+export function EmptyState({ icon, title, body, action, secondaryAction }: EmptyStateProps): ReactElement {
   const { colors } = useAppTheme();
   return (
     <Card style={styles.card}>
@@ -29,7 +30,12 @@ export function EmptyState({ icon, title, body, action }: EmptyStateProps): Reac
       <AppText variant="secondary" style={styles.text}>
         {body}
       </AppText>
-      {action && <ActionButton {...action} style={styles.action} />}
+      {action && (
+        <View style={styles.actions}>
+          <ActionButton {...action} style={styles.action} />
+          {secondaryAction && <ActionButton {...secondaryAction} variant="secondary" style={styles.action} />}
+        </View>
+      )}
     </Card>
   );
 }
@@ -38,5 +44,6 @@ const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: SPACING.xs, padding: SPACING.xl },
   disc: { padding: 15, marginBottom: SPACING.xs, borderRadius: RADIUS.pill },
   text: { textAlign: 'center' },
-  action: { marginTop: SPACING.sm },
+  action: { maxWidth: '100%' },
+  actions: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm, marginTop: SPACING.sm },
 });

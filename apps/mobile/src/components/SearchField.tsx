@@ -13,15 +13,16 @@ const MAX_QUERY_LENGTH = 64;
 
 interface Props {
   placeholder: string;
+  defaultValue?: string;
   onChangeText: (text: string) => void;
 }
 
 /** Uncontrolled, because writing a value back would end a Zhuyin composition. */
-export function SearchField({ placeholder, onChangeText }: Props): ReactElement {
+export function SearchField({ placeholder, defaultValue, onChangeText }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors, dark, textScale } = useAppTheme();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
-  const [hasText, setHasText] = useState(false);
+  const [hasText, setHasText] = useState(!!defaultValue);
   const handleChange = (text: string): void => {
     setHasText(text !== '');
     onChangeText(text);
@@ -33,6 +34,7 @@ export function SearchField({ placeholder, onChangeText }: Props): ReactElement 
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}
+        defaultValue={defaultValue}
         placeholderTextColor={colors.onSurfaceVariant}
         selectionColor={colors.primary}
         keyboardAppearance={dark ? 'dark' : 'light'}

@@ -10,7 +10,6 @@ from daohang.timetable.schemas import RouteSummary, StopName
 
 class NearbyTrain(Schema):
     route: RouteSummary
-    train_no: str | None = Field(description="Null on a metro line.")
     destination: StopName
     departure_time: datetime = Field(description="Includes any delay.")
     is_live: bool
@@ -28,5 +27,5 @@ class NearbyDepartures(LiveResponse):
     train_directions: list[NearbyTrainDirection]
     bike_stations: list[NearbyBikeStation]
     nearest_stations: list[NearbyStation] = Field(
-        description="At any distance; filled only when no bus or train is listed."
+        description="At any distance, for when nothing is leaving within range."
     )

@@ -70,3 +70,23 @@ test('a screen reader can reorder favourites', async () => {
 
   expect(listSavedNames()).toEqual(['Hsinchu', 'Taipei']);
 });
+
+describe.each(['busStop', 'route', 'bike'])('a %s that has vanished', (type) => {
+  beforeEach(() => addFavorite({ type, refId: 'TPE999', nameZh: '舊站', nameEn: 'Old stop' }));
+
+  test('keeps its name and reads as no longer served', async () => {
+    await renderApp('');
+
+    const card = await screen.findByRole('button', { name: /No longer served/ });
+
+    expect(card).toHaveTextContent(/Old stop/);
+  });
+
+  test('can be deleted', async () => {
+    await renderApp('favorites');
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Delete Old stop' }));
+
+    expect(listSavedNames()).toEqual([]);
+  });
+});

@@ -6,7 +6,6 @@ import { ListRow } from '../../components/ListRow';
 import { getName, getOtherName, joinDetails } from '../../i18n/names';
 import { BusRouteRow } from '../bus/BusRouteRow';
 import { BusStopRow } from '../bus/BusStopRow';
-import { getCityName } from '../bus/busText';
 import { StationRow } from '../stations/StationRow';
 import type { SearchResult } from './searchResult';
 
@@ -32,7 +31,6 @@ export function SearchResultRow({ result, onSelect }: Props): ReactElement {
           icon={Bike}
           title={getName(t, result.station)}
           subtitle={joinDetails(t, [
-            getCityName(t, result.station),
             getOtherName(t, result.station),
           ])}
           onPress={select}

@@ -28,6 +28,6 @@ export function listResults(response: Schemas['SearchResults'], kind: ResultKind
     case 'busStop':
       return response.busStops.map((stop) => ({ kind, id: stop.stopId, stop }));
     case 'bikeStation':
-      return response.bikeStations.map((station) => ({ kind, id: station.id, station }));
+      return ((response as { bikeStations?: Schemas['BikeStationSummary'][] }).bikeStations ?? []).map((station) => ({ kind, id: station.id, station }));
   }
 }
