@@ -17,7 +17,13 @@ export interface EmptyStateProps {
   secondaryAction?: EmptyStateProps['action'];
 }
 
-export function EmptyState({ icon, title, body, action, secondaryAction }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  body,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactElement {
   const { colors } = useAppTheme();
   return (
     <Card style={styles.card}>
@@ -33,7 +39,9 @@ export function EmptyState({ icon, title, body, action, secondaryAction }: Empty
       {action && (
         <View style={styles.actions}>
           <ActionButton {...action} style={styles.action} />
-          {secondaryAction && <ActionButton {...secondaryAction} variant="secondary" style={styles.action} />}
+          {secondaryAction && (
+            <ActionButton {...secondaryAction} variant="secondary" style={styles.action} />
+          )}
         </View>
       )}
     </Card>
@@ -45,5 +53,12 @@ const styles = StyleSheet.create({
   disc: { padding: 15, marginBottom: SPACING.xs, borderRadius: RADIUS.pill },
   text: { textAlign: 'center' },
   action: { maxWidth: '100%' },
-  actions: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm, marginTop: SPACING.sm },
+  actions: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    marginTop: SPACING.sm,
+  },
 });

@@ -47,7 +47,9 @@ export function BikeTile({
               )}
             </Row>
             {!!station.eBikes && (
-              <AppText variant="caption">{t('bikes.eBikeCount', { count: station.eBikes })}</AppText>
+              <AppText variant="caption">
+                {t('bikes.eBikeCount', { count: station.eBikes })}
+              </AppText>
             )}
           </>
         );

@@ -17,7 +17,8 @@ export function BusRouteRow({ route, subtitle, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const number = getRouteNumber(t, route);
   const endpoints = formatEndpoints(t, route);
-  const details = subtitle ?? joinDetails(t, [getCityName(t, route), route.isLoop && t('bus.loop')]);
+  const details =
+    subtitle ?? joinDetails(t, [getCityName(t, route), route.isLoop && t('bus.loop')]);
   return (
     <ListRow
       leading={<RouteBadge label={number} />}

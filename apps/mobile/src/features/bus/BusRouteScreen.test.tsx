@@ -32,7 +32,8 @@ async function openTimetable(fields) {
 }
 
 const findButton = (name) => screen.findByRole('button', { name });
-const choosePattern = async (name) => userEvent.press(await screen.findByRole('checkbox', { name }));
+const choosePattern = async (name) =>
+  userEvent.press(await screen.findByRole('checkbox', { name }));
 
 test('a pattern keeps only the plates confirmed for it', async () => {
   const vehicles = [
@@ -193,7 +194,7 @@ describe("today's timetable", () => {
   });
 });
 
-test("a saved stop of a route counts down on Home", async () => {
+test('a saved stop of a route counts down on Home', async () => {
   await openRoute(buildEstimates([buildEstimate({ etaSec: 400, followingEtaSec: 930 })]));
   await userEvent.press(await findButton(/^Wanhua Station/));
 

@@ -42,7 +42,9 @@ test('a connecting route names the stop at which it calls', async () => {
 });
 
 test("a saved stop's card shows only the chosen routes", async () => {
-  await openStop({ arrivals: [buildArrival({ etaSec: 90 }), buildArrival({ etaSec: 400 }, '262')] });
+  await openStop({
+    arrivals: [buildArrival({ etaSec: 90 }), buildArrival({ etaSec: 400 }, '262')],
+  });
   await userEvent.press(await findButton('Add to favourites'));
 
   await userEvent.press(await screen.findByRole('checkbox', { name: '262' }));

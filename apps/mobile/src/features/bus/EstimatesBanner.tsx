@@ -18,7 +18,8 @@ export function EstimatesBanner({
   const { t } = useTranslation();
   const isConnected = useIsConnected();
   if (query.data) return <DataStatusBanner query={query} />;
-  if (!isConnected) return <Banner icon={WifiOff} tone="neutral" text={t('status.offline.title')} />;
+  if (!isConnected)
+    return <Banner icon={WifiOff} tone="neutral" text={t('status.offline.title')} />;
   const retry = { label: t('common.retry'), onPress: () => void query.refresh() };
   return (
     query.error && (

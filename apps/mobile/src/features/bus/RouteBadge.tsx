@@ -8,7 +8,13 @@ const MIN_HEIGHT = 32;
 const MAX_WIDTH = 104;
 
 /** A route's number at the start of a row. A long name is smaller, to leave room for the rest. */
-export function RouteBadge({ label, colorHex }: { label: string; colorHex?: string }): ReactElement {
+export function RouteBadge({
+  label,
+  colorHex,
+}: {
+  label: string;
+  colorHex?: string;
+}): ReactElement {
   return (
     <LineBadge
       label={label}

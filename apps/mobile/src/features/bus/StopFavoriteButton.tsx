@@ -34,7 +34,9 @@ export function StopFavoriteButton({ board }: { board: Schemas['BusStopBoard'] }
   );
   if (favorite.isSaved || routes.length <= 1) return <FavoriteButton target={target} />;
   const toggleRoute = (id: string): void =>
-    setRouteIds(routeIds.includes(id) ? routeIds.filter((other) => other !== id) : [...routeIds, id]);
+    setRouteIds(
+      routeIds.includes(id) ? routeIds.filter((other) => other !== id) : [...routeIds, id],
+    );
   return (
     <>
       <IconButton icon={Star} label={favorite.label} onPress={() => setIsOpen(true)} />

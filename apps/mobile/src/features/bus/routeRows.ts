@@ -45,7 +45,9 @@ export function listRouteRows(
       stop,
       stopIndex,
       estimate: estimates.find((estimate) => estimate.stopIndex === stopIndex),
-      vehicles: vehicles.filter((bus) => getVehicleStopIndex(route, stops.length, bus) === stopIndex),
+      vehicles: vehicles.filter(
+        (bus) => getVehicleStopIndex(route, stops.length, bus) === stopIndex,
+      ),
     }))
     .filter(({ stopIndex }) => !pattern || pattern.stopIndexes.includes(stopIndex));
 }

@@ -74,7 +74,10 @@ function SearchButtons(): ReactElement {
   return (
     <Row
       gap="xs"
-      style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
+      style={[
+        styles.field,
+        { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+      ]}
     >
       <Touchable onPress={() => navigation.navigate('Search')} style={styles.searchButton}>
         <Icon icon={Search} color="onSurfaceVariant" />

@@ -28,7 +28,11 @@ export function useRiderLocation(): RiderLocation {
     staleTime: 0,
   });
   const isGranted = permission === 'granted';
-  const { data: position, isError, refetch: retry } = useQuery({
+  const {
+    data: position,
+    isError,
+    refetch: retry,
+  } = useQuery({
     ...options,
     queryKey: ['location', 'position'],
     queryFn: () => location.getPosition(),

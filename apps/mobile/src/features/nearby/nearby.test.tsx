@@ -17,7 +17,10 @@ function buildDirection(...clockTimes) {
 }
 
 function openHome(nearby, locationPermission = 'granted') {
-  return renderApp('', { routes: { '/nearby-departures': nearby }, device: { locationPermission } });
+  return renderApp('', {
+    routes: { '/nearby-departures': nearby },
+    device: { locationPermission },
+  });
 }
 
 const countItems = (estimate, elapsedSec) =>

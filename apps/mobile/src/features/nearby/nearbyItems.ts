@@ -28,7 +28,9 @@ function isBusListed(estimate: BusEstimate, nowMs: number): boolean {
   if (estimate.updatedAt && nowMs - toMs(estimate.updatedAt) > MAX_BUS_DATA_AGE_MS) return false;
   const arrivalMs = getArrivalMs(estimate);
   // A bus that has not departed is still to come, however late it is.
-  return arrivalMs === null || estimate.stopStatus === 'notDeparted' || !hasPassed(arrivalMs, nowMs);
+  return (
+    arrivalMs === null || estimate.stopStatus === 'notDeparted' || !hasPassed(arrivalMs, nowMs)
+  );
 }
 
 function sortByDeparture(items: NearbyItem[]): NearbyItem[] {

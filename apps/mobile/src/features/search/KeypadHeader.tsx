@@ -11,7 +11,13 @@ import { RADIUS, SPACING } from '../../theme/tokens';
 import { SearchHeaderFrame } from './SearchHeader';
 
 /** Shows what the keypad typed. It is no text input, so the system's keyboard stays closed. */
-export function KeypadHeader({ text, onClear }: { text: string; onClear: () => void }): ReactElement {
+export function KeypadHeader({
+  text,
+  onClear,
+}: {
+  text: string;
+  onClear: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   return (

@@ -30,9 +30,7 @@ export function SearchResultRow({ result, onSelect }: Props): ReactElement {
         <ListRow
           icon={Bike}
           title={getName(t, result.station)}
-          subtitle={joinDetails(t, [
-            getOtherName(t, result.station),
-          ])}
+          subtitle={joinDetails(t, [getOtherName(t, result.station)])}
           onPress={select}
         />
       );

@@ -80,7 +80,11 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
         </SearchHeader>
       }
     >
-      <SearchBody text={text} kinds={isBikeSearch ? ['bikeStation'] : ALL_KINDS} onSelect={select} />
+      <SearchBody
+        text={text}
+        kinds={isBikeSearch ? ['bikeStation'] : ALL_KINDS}
+        onSelect={select}
+      />
     </Screen>
   );
 }

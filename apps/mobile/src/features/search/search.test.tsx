@@ -1,7 +1,12 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { buildStation } from '../../../test/builders';
-import { buildBikeStation, buildRouteSummary, buildSearchResults, WANHUA_STOP } from '../../../test/busBuilders';
+import {
+  buildBikeStation,
+  buildRouteSummary,
+  buildSearchResults,
+  WANHUA_STOP,
+} from '../../../test/busBuilders';
 import { renderApp } from '../../../test/renderApp';
 
 async function search(text, results) {
