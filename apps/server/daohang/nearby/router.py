@@ -9,7 +9,7 @@ from daohang.context import Context
 from daohang.geo_parameters import PositionParameter
 from daohang.nearby.schemas import NearbyDepartures
 from daohang.nearby.stations import find_stations
-from daohang.nearby.trains import list_train_directions
+from daohang.nearby.trains import find_station_trains
 from daohang.schemas import LiveResponse
 
 RADIUS_M = 500
@@ -23,14 +23,14 @@ router = APIRouter()
 async def list_nearby_departures(context: Context, position: PositionParameter) -> NearbyDepartures:
     stations = find_stations(context.dataset, position, math.inf)
     in_range = [station for station in stations if station.distance_m <= RADIUS_M]
-    bikes, directions_by_station = await asyncio.gather(
+    bikes, station_trains = await asyncio.gather(
         find_nearby_stations(context, position, BIKE_STATION_COUNT, RADIUS_M),
-        asyncio.gather(*(list_train_directions(context, station) for station in in_range)),
+        asyncio.gather(*(find_station_trains(context, station) for station in in_range)),
     )
     return NearbyDepartures(
-        **dict(merge_sources([bikes])),
+        **dict(merge_sources([bikes, *(trains.source for trains in station_trains)])),
         bus_stops=[],
-        train_directions=[item for directions in directions_by_station for item in directions],
+        train_directions=[item for trains in station_trains for item in trains.directions],
         bike_stations=bikes.stations,
         nearest_stations=stations[:NEAREST_STATION_COUNT],
     )

@@ -4,6 +4,7 @@ from pydantic import Field
 
 from daohang.bikes.schemas import NearbyBikeStation
 from daohang.bus.schemas import NearbyStation, NearbyStopArrivals
+from daohang.metro.schemas import MetroHeadway
 from daohang.schemas import LiveResponse, Schema
 from daohang.timetable.schemas import RouteSummary, StopName
 
@@ -13,6 +14,9 @@ class NearbyTrain(Schema):
     destination: StopName
     departure_time: datetime = Field(description="Includes any delay.")
     is_live: bool
+    headway: MetroHeadway | None = Field(
+        description="Set if `departureTime` is only derived from it."
+    )
 
 
 class NearbyTrainDirection(Schema):

@@ -59,7 +59,7 @@ def test_unknown_dock_count_is_null(api):
     assert get_station(api, "TPE05")["docks"] is None
 
 
-@pytest.mark.parametrize("fault", ["serverError", "emptyBody"])
+@pytest.mark.parametrize("fault", ["serverError", "emptyBody", "htmlBody", "truncatedBody"])
 def test_failed_feed_leaves_counts_unknown(api, fault):
     api.fake.fault = fault
 

@@ -9,7 +9,10 @@ export function getRouteNumber(t: TFunction, route: BusRouteSummary): string {
   return pickText(t, route.number, route.numberEn);
 }
 
-export function getCityName(t: TFunction, { cityZh, cityEn }: Pick<BusRouteSummary, 'cityZh' | 'cityEn'>): string {
+export function getCityName(
+  t: TFunction,
+  { cityZh, cityEn }: Pick<BusRouteSummary, 'cityZh' | 'cityEn'>,
+): string {
   return pickText(t, cityZh, cityEn);
 }
 

@@ -8,6 +8,7 @@ import { getName, joinDetails, joinPhrases, pickText } from '../../i18n/names';
 import { useAppNavigation } from '../../navigation/screens';
 import { formatClockTime, getMinutesBetween } from '../../time/time';
 import { useClockValue } from '../../time/useClockValue';
+import { formatHeadway } from '../bus/busStatus';
 import { CountdownRow } from '../bus/CountdownRow';
 import { RouteBadge } from '../bus/RouteBadge';
 import type { NearbyTrainItem } from './nearbyItems';
@@ -20,6 +21,12 @@ export function NearbyTrainRow({ item }: { item: NearbyTrainItem }): ReactElemen
   const minutes = useClockValue((nowMs) => getMinutesBetween(nowMs, departureTime));
   const title = t('common.toward', { name: getName(t, train.destination) });
   const stationText = joinDetails(t, [getName(t, station), formatDistance(t, station.distanceM)]);
+  const headway =
+    train.headway &&
+    formatHeadway(t, {
+      minHeadwayMin: train.headway.minMinutes,
+      maxHeadwayMin: train.headway.maxMinutes,
+    });
   const followingText =
     following && t('bus.following', { time: formatClockTime(following.departureTime) });
   return (
@@ -36,8 +43,8 @@ export function NearbyTrainRow({ item }: { item: NearbyTrainItem }): ReactElemen
         isLive ? (
           <CountdownText time={departureTime} isLive />
         ) : (
-          <AppText variant="header" color="onSurfaceVariant">
-            {formatClockTime(departureTime)}
+          <AppText variant={headway ? 'label' : 'header'} color="onSurfaceVariant">
+            {headway ?? formatClockTime(departureTime)}
           </AppText>
         )
       }
@@ -45,7 +52,7 @@ export function NearbyTrainRow({ item }: { item: NearbyTrainItem }): ReactElemen
       accessibilityLabel={joinPhrases(t, [
         getName(t, route),
         title,
-        minutes > 0 ? t('time.inMinutes', { count: minutes }) : t('time.now'),
+        headway ?? (minutes > 0 ? t('time.inMinutes', { count: minutes }) : t('time.now')),
         t(isLive ? 'status.live' : 'status.scheduled'),
         stationText,
       ])}

@@ -9,7 +9,7 @@ const STATION = { ...buildStation(), distanceM: 180 };
 const NOW_MS = Date.parse(toTime('08:00'));
 
 function buildDirection(...clockTimes) {
-  const train = { route: LOCAL_ROUTE, destination: HSINCHU, isLive: true };
+  const train = { route: LOCAL_ROUTE, destination: HSINCHU, isLive: true, headway: null };
   return {
     station: STATION,
     trains: clockTimes.map((clockTime) => ({ ...train, departureTime: toTime(clockTime) })),

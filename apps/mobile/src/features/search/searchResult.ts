@@ -28,8 +28,8 @@ export function listResults(response: Schemas['SearchResults'], kind: ResultKind
     case 'busStop':
       return response.busStops.map((stop) => ({ kind, id: stop.stopId, stop }));
     case 'bikeStation':
-      return (
-        (response as { bikeStations?: Schemas['BikeStation'][] }).bikeStations ?? []
-      ).map((station) => ({ kind, id: station.id, station }));
+      return ((response as { bikeStations?: Schemas['BikeStation'][] }).bikeStations ?? []).map(
+        (station) => ({ kind, id: station.id, station }),
+      );
   }
 }
