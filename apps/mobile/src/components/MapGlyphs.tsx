@@ -4,7 +4,7 @@ import { Platform, StyleSheet, Text, View } from 'react-native';
 import Svg, { Text as SvgText } from 'react-native-svg';
 
 import type { MapLabel, MapMarker, MapSize } from '../services/map';
-import { getTextColorOn } from '../theme/contrast';
+import { getContrastRatio, getTextColorOn } from '../theme/contrast';
 import { getMapColor } from '../theme/mapColors';
 import { useAppTheme } from '../theme/theme';
 import { RADIUS } from '../theme/tokens';
@@ -19,16 +19,21 @@ const TRANSFER_DOT_SIZE = 15;
 const ICON_BADGE_SIZE = 24;
 const TEXT_BADGE_HEIGHT = 20;
 const BADGE_CHARACTER_WIDTH = 6.5;
+const BADGE_LINE_HEIGHT = 11;
 const BADGE_PADDING = 11;
 const SELECTED_GROWTH = 8;
+const MIN_ICON_CONTRAST = 2.5;
 const HALO_WIDTH = 3.5;
 const LABEL_FONT_FAMILY = Platform.select({ ios: 'System', default: 'sans-serif' });
 
 /** Sizes are computed rather than measured, so that layout can run before anything is drawn. */
 export function getMarkerSize({ icon, text, variant, isSelected }: MapMarker): MapSize {
   const dotSize = variant === 'transfer' ? TRANSFER_DOT_SIZE : DOT_SIZE;
-  const height = icon ? ICON_BADGE_SIZE : text ? TEXT_BADGE_HEIGHT : dotSize;
-  const textWidth = text ? Math.ceil(text.length * BADGE_CHARACTER_WIDTH) + BADGE_PADDING : 0;
+  const rows = text?.split('\n') ?? [];
+  const textHeight = TEXT_BADGE_HEIGHT + (rows.length - 1) * BADGE_LINE_HEIGHT;
+  const height = icon ? ICON_BADGE_SIZE : text ? textHeight : dotSize;
+  const columnCount = Math.max(0, ...rows.map((row) => row.length));
+  const textWidth = text ? Math.ceil(columnCount * BADGE_CHARACTER_WIDTH) + BADGE_PADDING : 0;
   const width = Math.max(height, textWidth + (icon && text ? ICON_BADGE_SIZE - BADGE_PADDING : 0));
   const growth = isSelected ? SELECTED_GROWTH : 0;
   return { width: width + growth, height: height + growth };
@@ -60,6 +65,7 @@ function BadgeGlyph({ marker }: { marker: MapMarker }): ReactElement {
   const { icon: Glyph, text, variant, isSelected, colorHex = primary } = marker;
   const isHollow = variant !== undefined;
   const strokeColor = getMapColor(colorHex, theme);
+  const isStrokeLegible = getContrastRatio(strokeColor, surface) >= MIN_ICON_CONTRAST;
   const contentColor = isHollow ? onSurface : getTextColorOn(colorHex);
   return (
     <View
@@ -70,9 +76,15 @@ function BadgeGlyph({ marker }: { marker: MapMarker }): ReactElement {
           ? { backgroundColor: surface, borderColor: strokeColor }
           : { backgroundColor: colorHex, borderColor: isSelected ? onSurface : surface },
         variant === 'estimated' && styles.estimated,
+        variant === 'transfer' && styles.transferBadge,
       ]}
     >
-      {Glyph && <Glyph size={isSelected ? 18 : 13} color={isHollow ? strokeColor : contentColor} />}
+      {Glyph && (
+        <Glyph
+          size={isSelected ? 18 : 13}
+          color={isHollow && isStrokeLegible ? strokeColor : contentColor}
+        />
+      )}
       {text ? (
         <Text allowFontScaling={false} style={[styles.badgeText, { color: contentColor }]}>
           {text}
@@ -119,7 +131,14 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     borderWidth: 2,
   },
+  transferBadge: { borderRadius: RADIUS.control },
   estimated: { borderStyle: 'dashed' },
   transferCenter: { width: 5, height: 5, borderRadius: RADIUS.pill },
-  badgeText: { fontSize: 10, fontWeight: '800', fontVariant: ['tabular-nums'] },
+  badgeText: {
+    fontSize: 10,
+    lineHeight: BADGE_LINE_HEIGHT,
+    textAlign: 'center',
+    fontWeight: '800',
+    fontVariant: ['tabular-nums'],
+  },
 });

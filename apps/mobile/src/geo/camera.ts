@@ -10,7 +10,7 @@ export interface Point {
 export const MIN_ZOOM = 5.5;
 export const MAX_ZOOM = 18;
 /** The main island with Penghu, Kinmen and Matsu. The camera's centre stays inside. */
-const CAMERA_LIMITS: MapBounds = { south: 21, west: 118, north: 26.5, east: 123 };
+export const CAMERA_LIMITS: MapBounds = { south: 21, west: 118, north: 26.5, east: 123 };
 const TILE_SIZE = 256;
 const EQUATOR_LENGTH_M = 40_075_017;
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -73,6 +73,11 @@ export function zoomCamera(camera: MapCamera, scale: number, focalOffset: Point)
   const zoom = clamp(camera.zoom + Math.log2(scale), MIN_ZOOM, MAX_ZOOM);
   const focalPosition = getPositionAt(camera, focalOffset);
   return panCamera({ ...focalPosition, zoom }, { x: -focalOffset.x, y: -focalOffset.y });
+}
+
+export function isInBounds({ lat, lon }: Position, bounds: MapBounds): boolean {
+  const { south, west, north, east } = bounds;
+  return lat >= south && lat <= north && lon >= west && lon <= east;
 }
 
 export function getViewBounds(camera: MapCamera, { width, height }: MapSize): MapBounds {

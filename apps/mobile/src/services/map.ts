@@ -60,6 +60,7 @@ export interface MapSize {
 export interface TransitMapHandle {
   /** Fits the view to `positions`, even if it was fitted to them before. */
   focus: (positions: Position[]) => void;
+  moveCamera: (camera: MapCamera) => void;
 }
 
 export interface TransitMapProps {
@@ -79,6 +80,8 @@ export interface TransitMapProps {
   bottomInset?: number;
   /** Buttons under the zoom buttons. */
   controls?: ReactNode;
+  /** Floats under the buttons, which move up to make room for it. */
+  footer?: ReactNode;
   /** Draws on a plain background, for positions that are schematic rather than geographic. */
   isSchematic?: boolean;
   style?: StyleProp<ViewStyle>;

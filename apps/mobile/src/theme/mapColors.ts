@@ -21,3 +21,5 @@ export function getMapColor(colorHex: string, { dark, colors }: AppTheme): strin
   }
   return color;
 }
+
+export const MAP_LAYER_COLORS = { bus: '#2E6B62', coach: '#6B4FA0', bike: '#8A5800' };

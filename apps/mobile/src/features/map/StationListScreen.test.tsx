@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
 
 test('stations are listed under their line', async () => {
-  await renderApp('map');
+  await renderApp('stations');
 
   expect(await screen.findByRole('heading', { name: 'Western Line' })).toBeOnTheScreen();
 });

@@ -2,34 +2,34 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/client';
-import { ChipRow, FilterChip } from '../../components/FilterChip';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAppNavigation } from '../../navigation/screens';
 import { useNetworkQuery } from '../stations/queries';
 import { StationList } from '../stations/StationList';
+import { METRO_OPERATORS } from './metroSystems';
+import { OperatorChips } from './OperatorChips';
+
+const OPERATORS: Schemas['Operator'][] = ['TRA', 'THSR', ...METRO_OPERATORS, 'AFR'];
 
 export function StationListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useNetworkQuery();
   const [selectedOperator, setSelectedOperator] = useState<Schemas['Operator']>('TRA');
-  const operators = [...new Set(query.data?.lines.map((line) => line.operator))];
+  const operators = OPERATORS.filter((operator) =>
+    query.data?.lines.some((line) => line.operator === operator),
+  );
   return (
     <Screen
-      header={<ScreenHeader isRoot title={t('stations.title')} />}
+      header={<ScreenHeader title={t('stations.title')} />}
       toolbar={
-        <ChipRow>
-          {operators.map((operator) => (
-            <FilterChip
-              key={operator}
-              label={t(`common.operators.${operator}`)}
-              isSelected={operator === selectedOperator}
-              onPress={() => setSelectedOperator(operator)}
-            />
-          ))}
-        </ChipRow>
+        <OperatorChips
+          operators={operators}
+          value={selectedOperator}
+          onChange={setSelectedOperator}
+        />
       }
     >
       <QueryContent query={query}>

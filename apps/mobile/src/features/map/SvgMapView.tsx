@@ -27,8 +27,8 @@ import {
 import type { MapCamera, MapViewProps } from '../../services/map';
 import { useAppTheme } from '../../theme/theme';
 import { TOUCH_TARGET } from '../../theme/tokens';
+import { findNearestLine, findNearestPosition } from './hitTest';
 import { SvgMarkers } from './SvgMarkers';
-import { findNearestLine } from './svgPaths';
 import { SvgShapes } from './SvgShapes';
 
 /** How far the drawing extends beyond each edge, for a pan to reveal. */
@@ -56,13 +56,24 @@ function Canvas(props: MapViewProps & { liveCamera: SharedValue<MapCamera> }): R
     onActivate: (event) => props.onCameraChange(zoomCamera(camera, 2, toOffset(event))),
   });
   const tap = useTapGesture({
+    testID: 'map-tap',
     runOnJS: true,
     maxDistance: MAX_TAP_DISTANCE,
     onActivate: (event) => {
-      const pressableLines = lines.filter(({ onPress }) => onPress);
-      const line = findNearestLine(pressableLines, camera, toOffset(event), TOUCH_TARGET / 2);
-      if (line) line.onPress?.();
-      else props.onPress?.(getPositionAt(camera, toOffset(event)));
+      const position = getPositionAt(camera, toOffset(event));
+      const target =
+        findNearestPosition(
+          props.markers.filter(({ onPress }) => onPress),
+          position,
+          camera.zoom,
+        ) ??
+        findNearestLine(
+          lines.filter(({ onPress }) => onPress),
+          position,
+          camera.zoom,
+        );
+      if (target) target.onPress?.();
+      else props.onPress?.(position);
     },
   });
   const longPress = useLongPressGesture({

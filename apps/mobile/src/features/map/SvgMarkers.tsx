@@ -14,8 +14,6 @@ import { createProjection, type Point } from '../../geo/camera';
 import type { MapMarker, MapViewProps } from '../../services/map';
 import { useAppTheme } from '../../theme/theme';
 
-// A full 44-point target would cover the neighbouring stations of a metro line.
-const MIN_TARGET_SIZE = 28;
 const MOVE_TRANSITION = {
   transitionProperty: 'transform',
   transitionDuration: MARKER_MOVE_DURATION_MS,
@@ -27,11 +25,10 @@ interface MarkerProps extends Pick<MapViewProps, 'onLongPress'> {
   point: Point;
 }
 
+/** The target is only the glyph, so that it covers no neighbour; the view handles a near miss. */
 function SvgMarker({ marker, point, onLongPress }: MarkerProps): ReactElement {
   const isReducedMotion = useReducedMotion();
-  const size = getMarkerSize(marker);
-  const width = Math.max(size.width, MIN_TARGET_SIZE);
-  const height = Math.max(size.height, MIN_TARGET_SIZE);
+  const { width, height } = getMarkerSize(marker);
   const placement = {
     zIndex: getMarkerZIndex(marker),
     marginLeft: -width / 2,
@@ -41,7 +38,6 @@ function SvgMarker({ marker, point, onLongPress }: MarkerProps): ReactElement {
   } as const;
   const targetProps = {
     'aria-label': marker.accessibilityLabel,
-    style: [styles.target, { width, height }],
     children: <MarkerGlyph marker={marker} />,
   };
   const target = marker.onPress ? (
@@ -93,5 +89,4 @@ export function SvgMarkers(props: Props): ReactElement {
 const styles = StyleSheet.create({
   centered: { position: 'absolute', left: '50%', top: '50%' },
   label: { pointerEvents: 'none' },
-  target: { alignItems: 'center', justifyContent: 'center' },
 });

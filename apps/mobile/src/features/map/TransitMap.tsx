@@ -24,6 +24,7 @@ import { SvgMapView } from './SvgMapView';
 import { useMapCamera } from './useMapCamera';
 
 const EMPTY: never[] = [];
+const CENTER = { x: 0, y: 0 };
 const LABEL_FONT_SIZE = 12;
 // Larger labels would leave room for almost none.
 const MAX_LABEL_SCALE = 1.4;
@@ -38,6 +39,7 @@ export function TransitMap({
   topInset = 0,
   bottomInset = 0,
   controls,
+  footer,
   style,
   ref,
   ...viewProps
@@ -52,9 +54,11 @@ export function TransitMap({
   const [size, setSize] = useState<MapSize>({ width, height });
   const [camera, setCamera] = useMapCamera(focusPositions, size, topInset, bottomInset);
   const fontSize = LABEL_FONT_SIZE * Math.min(useFontScale(), MAX_LABEL_SCALE);
+  // Real track has too many points to test each label against.
+  const avoidedLines = viewProps.isSchematic ? lines : EMPTY;
   const layout = useMemo(
-    () => layOutMarkers(markers, camera, size, fontSize),
-    [markers, camera, size, fontSize],
+    () => layOutMarkers(markers, camera, size, fontSize, avoidedLines),
+    [markers, camera, size, fontSize, avoidedLines],
   );
 
   const reportBounds = useEffectEvent((bounds: MapBounds, zoom: number) =>
@@ -66,13 +70,14 @@ export function TransitMap({
   useImperativeHandle(ref, () => ({
     focus: (positions) =>
       setCamera(fitCamera(getEnclosingBounds(positions), size, topInset, bottomInset)),
+    moveCamera: (target) => setCamera(zoomCamera(target, 1, CENTER)),
   }));
 
   function updateSize({ nativeEvent: { layout: frame } }: LayoutChangeEvent): void {
     // A screen that is covered by another can be laid out with no size.
     if (frame.width > 0 && frame.height > 0) setSize({ width: frame.width, height: frame.height });
   }
-  const zoomBy = (scale: number): void => setCamera(zoomCamera(camera, scale, { x: 0, y: 0 }));
+  const zoomBy = (scale: number): void => setCamera(zoomCamera(camera, scale, CENTER));
 
   return (
     <View testID="map" style={[styles.map, style ?? styles.fill]} onLayout={updateSize}>
@@ -90,6 +95,7 @@ export function TransitMap({
           <IconButton icon={Minus} label={t('map.zoomOut')} onPress={() => zoomBy(0.5)} />
         </MapButtons>
         {controls && <MapButtons>{controls}</MapButtons>}
+        {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </View>
   );
@@ -98,5 +104,14 @@ export function TransitMap({
 const styles = StyleSheet.create({
   map: { overflow: 'hidden' },
   fill: { flex: 1 },
-  controls: { position: 'absolute', right: SPACING.md, gap: SPACING.sm },
+  controls: {
+    position: 'absolute',
+    left: SPACING.md,
+    right: SPACING.md,
+    alignItems: 'flex-end',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  // The margin keeps Google's logo visible, as its terms require.
+  footer: { alignSelf: 'stretch', marginBottom: SPACING.lg, pointerEvents: 'box-none' },
 });

@@ -1,7 +1,7 @@
 /** Chooses the markers and labels that a view has room for. */
 import { getMarkerSize } from '../../components/MapGlyphs';
-import { createProjection, type Point } from '../../geo/camera';
-import type { MapCamera, MapLabel, MapMarker, MapSize } from '../../services/map';
+import { createProjection, toPosition, type Point } from '../../geo/camera';
+import type { MapCamera, MapLabel, MapLine, MapMarker, MapSize } from '../../services/map';
 
 /** Counts labels too, because the tile map mounts each as a marker. */
 const MAX_MARKER_COUNT = 300;
@@ -9,6 +9,9 @@ const MAX_LABEL_COUNT = 80;
 /** Markers this far outside the view are kept, so that a short pan reveals them. */
 const OFFSCREEN_MARGIN = 40;
 const LABEL_PADDING = 2;
+/** How far a corner label overlaps its marker's box, whose own corners are empty. */
+const CORNER_OVERLAP = 4;
+const LINE_SAMPLE_SIZE = 6;
 const NARROW_CHARACTER_EM = 0.62;
 const FIRST_WIDE_CODE_POINT = 0x2e80;
 /** Right, left, above, below, then the corners. */
@@ -80,21 +83,55 @@ function estimateLabelSize(text: string, fontSize: number): MapSize {
   };
 }
 
-function placeLabels(markerBoxes: MarkerBox[], size: MapSize, fontSize: number): MapLabel[] {
+/** Small boxes that cover the parts of `lines` that are in view. */
+function sampleLines(lines: MapLine[], camera: MapCamera, size: MapSize): Box[] {
+  const project = createProjection(camera);
+  return lines
+    .flatMap(({ coordinates }) => {
+      const points = coordinates.map((pair) => project(toPosition(pair)));
+      return points.flatMap((start, index) => {
+        const { x, y } = points[index + 1] ?? start;
+        const [dx, dy] = [x - start.x, y - start.y];
+        const length = Math.ceil(Math.hypot(dx, dy) / LINE_SAMPLE_SIZE);
+        return Array.from({ length }, (_, step) => ({
+          x: start.x + (dx * step) / length,
+          y: start.y + (dy * step) / length,
+          width: 1,
+          height: 1,
+        }));
+      });
+    })
+    .filter((box) => isInsideView(box, size));
+}
+
+function listLabelBoxes(markerBox: Box, labelSize: MapSize): Box[] {
+  return LABEL_DIRECTIONS.map(({ x, y }) => {
+    const gap = x !== 0 && y !== 0 ? -CORNER_OVERLAP : 1;
+    return {
+      ...labelSize,
+      x: markerBox.x + x * ((markerBox.width + labelSize.width) / 2 + Math.max(gap, 0)),
+      y: markerBox.y + y * ((markerBox.height + labelSize.height) / 2 + gap),
+    };
+  });
+}
+
+function placeLabels(
+  markerBoxes: MarkerBox[],
+  lineBoxes: Box[],
+  size: MapSize,
+  fontSize: number,
+): MapLabel[] {
   const fixedBoxes = markerBoxes.filter(({ marker }) => !marker.isMoving);
-  const occupiedBoxes: Box[] = [...fixedBoxes];
+  const occupiedBoxes: Box[] = [...fixedBoxes, ...lineBoxes];
   const labels: MapLabel[] = [];
-  for (const { marker, x, y, width, height } of fixedBoxes) {
+  for (const markerBox of fixedBoxes) {
+    const { marker, x, y } = markerBox;
     if (!marker.label || labels.length === MAX_LABEL_COUNT) continue;
     const labelSize = estimateLabelSize(marker.label, fontSize);
-    const box = LABEL_DIRECTIONS.map((direction) => ({
-      ...labelSize,
-      x: x + direction.x * ((width + labelSize.width) / 2 + 1),
-      y: y + direction.y * ((height + labelSize.height) / 2 + 1),
-    })).find(
+    const box = listLabelBoxes(markerBox, labelSize).find(
       (candidate) =>
         isInsideView(candidate, size) &&
-        !occupiedBoxes.some((other) => isOverlapping(candidate, other)),
+        !occupiedBoxes.some((other) => other !== markerBox && isOverlapping(candidate, other)),
     );
     if (!box) continue;
     occupiedBoxes.push(box);
@@ -112,12 +149,15 @@ function placeLabels(markerBoxes: MarkerBox[], size: MapSize, fontSize: number):
   return labels;
 }
 
+/** Labels overlap no fixed marker, no other label and none of `avoidedLines`. */
 export function layOutMarkers(
   markers: MapMarker[],
   camera: MapCamera,
   size: MapSize,
   fontSize: number,
+  avoidedLines: MapLine[] = [],
 ): { markers: MapMarker[]; labels: MapLabel[] } {
   const boxes = placeMarkers(markers, camera, size);
-  return { markers: boxes.map(({ marker }) => marker), labels: placeLabels(boxes, size, fontSize) };
+  const labels = placeLabels(boxes, sampleLines(avoidedLines, camera, size), size, fontSize);
+  return { markers: boxes.map(({ marker }) => marker), labels };
 }

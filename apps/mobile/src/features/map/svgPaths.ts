@@ -1,5 +1,5 @@
 import { createProjection, toPosition, type Point } from '../../geo/camera';
-import type { MapCamera, MapLine, MapSize } from '../../services/map';
+import type { MapCamera, MapSize } from '../../services/map';
 
 const MIN_STEP = 1;
 
@@ -32,31 +32,4 @@ export function buildPath(coordinates: number[][], camera: MapCamera, canvas: Ma
   return keptPoints
     .map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`)
     .join('');
-}
-
-function measureSegmentDistance(point: Point, start: Point, end: Point): number {
-  const [dx, dy] = [end.x - start.x, end.y - start.y];
-  const projected =
-    ((point.x - start.x) * dx + (point.y - start.y) * dy) / (dx * dx + dy * dy || 1);
-  const fraction = Math.min(Math.max(projected, 0), 1);
-  return Math.hypot(start.x + fraction * dx - point.x, start.y + fraction * dy - point.y);
-}
-
-/** The line nearest to `offset` from the view's centre, if it is within `maxDistance` points. */
-export function findNearestLine(
-  lines: MapLine[],
-  camera: MapCamera,
-  offset: Point,
-  maxDistance: number,
-): MapLine | undefined {
-  const project = createProjection(camera);
-  let nearest: { line?: MapLine; distance: number } = { distance: maxDistance };
-  for (const line of lines) {
-    const points = line.coordinates.map((pair) => project(toPosition(pair)));
-    points.forEach((point, index) => {
-      const distance = measureSegmentDistance(offset, point, points[index + 1] ?? point);
-      if (distance < nearest.distance) nearest = { line, distance };
-    });
-  }
-  return nearest.line;
 }

@@ -1,3 +1,45 @@
 import type { map as source } from '../zh-Hant/map';
 
-export const map: typeof source = { zoomIn: 'Zoom in', zoomOut: 'Zoom out' };
+export const map: typeof source = {
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  locate: 'Go to my location',
+  yourLocation: 'My location',
+  locationDenied: 'Allow location to see where you are.',
+  locationFailed: 'Couldn’t find your location. Try again in a moment.',
+  locationOutside: 'You’re outside the map’s area.',
+  layers: { trains: 'Trains', bus: 'Bus', coach: 'Coach', bike: 'Bikes' },
+  stopKinds: { bus: 'bus stop', coach: 'coach stop', bike: 'bike station' },
+  bikeCount: '{{bikes}} available',
+  cluster: '{{stops}} stops, tap to zoom in',
+  zoomForStops: 'Stops appear when you zoom in',
+  showStops: 'Show',
+  transferStation: 'transfer station',
+  droppedPin: 'Dropped pin',
+  reported: 'Reported',
+  estimated: 'Estimated',
+  atStop: 'At {{name}}',
+  offline: 'You’re offline. Showing lines and stations only.',
+  trainsFailed: 'Couldn’t load train positions.',
+  layerFailed: 'Couldn’t load stops.',
+  noTrains: 'No trains are running right now.',
+  trainPosition: 'Train position',
+  phases: {
+    notStarted: 'This train hasn’t left yet.',
+    finished: 'This train has reached its last stop.',
+    cancelled: 'This train is cancelled.',
+  },
+  bus: {
+    title: 'Route map',
+    vehicle: 'Bus {{plate}}',
+    nearStop: 'near {{name}}',
+    vehicleCount: 'Buses running this way: {{vehicles}}',
+    noVehicles: 'No bus is reporting a position this way',
+  },
+  metro: {
+    title: 'Metro map',
+    hint: 'Tap a station for its next trains',
+    emptyTitle: 'No map for this system yet',
+    emptyBody: 'Choose another system, or try again later.',
+  },
+};
