@@ -15,6 +15,7 @@ from daohang.app import close_services, create_app, create_services
 from daohang.database import migrate_database
 from daohang.importing.runner import import_sources
 from daohang.registry import SOURCES
+from daohang.tdx.backoff import MAX_DELAY_SEC
 from dev.database import add_database_suffix, create_database_if_missing, drop_database
 from dev.fake_tdx.app import create_fake_tdx
 from dev.fake_tdx.state import FakeState
@@ -113,7 +114,12 @@ def api(api_session):
     """The API on the whole fake network at 08:00 with no cached feed; see `api.fake`."""
     api_session.portal.call(api_session.app.state.services.feeds.clear_payloads)
     api_session.app.state.services.responses.clear()
-    api_session.fake.clock.now = parse_time("08:00")
     api_session.fake.fault, api_session.fake.fault_path = "none", ""
+    # A successful call after the longest back-off resets the one that an earlier test caused.
+    api_session.fake.clock.now += MAX_DELAY_SEC
+    api_session.portal.call(
+        api_session.app.state.services.upstream.tdx.download, "/v3/Rail/TRA/Line"
+    )
+    api_session.fake.clock.now = parse_time("08:00")
     api_session.fake.request_counts.clear()
     return api_session
