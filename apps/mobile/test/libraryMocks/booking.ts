@@ -1,1 +1,4 @@
-export {};
+jest.mock('expo-intent-launcher', () => ({
+  getApplicationIconAsync: jest.fn(),
+  openApplication: jest.fn(),
+}));

@@ -47,7 +47,8 @@ class TrainInfoPayload(Payload):
     train_type_code: str = ""
     trip_line: int = 0
     suspended_flag: int = 0
-    note: str | None = None
+    # Text for TRA; THSR sends an object, usually empty.
+    note: str | dict[str, str | None] | None = None
 
 
 class ServiceDayPayload(Payload):

@@ -48,7 +48,7 @@ def parse_tra_train(row: TrainTimetablePayload) -> Train | None:
 
 
 def is_ticket_required(info: TrainInfoPayload) -> bool:
-    note = info.note or ""
+    note = info.note if isinstance(info.note, str) else ""
     is_reserved_only = info.train_type_code in RESERVED_ONLY_TYPE_CODES
     return TICKET_HOLDERS_ONLY_NOTE in note or (
         is_reserved_only and NON_RESERVED_CARS_NOTE not in note

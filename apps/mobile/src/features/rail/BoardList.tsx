@@ -1,5 +1,5 @@
+import Info from 'lucide-react-native/icons/info';
 import Moon from 'lucide-react-native/icons/moon';
-import TrainFront from 'lucide-react-native/icons/train-front';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,13 +7,12 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { Banner } from '../../components/Banner';
 import { CardList } from '../../components/CardList';
-import { EmptyState } from '../../components/EmptyState';
 import { Footnote } from '../../components/Footnote';
 import { SPACING } from '../../theme/tokens';
-import { formatRelativeDate } from '../../time/format';
+import { formatDatedTime, formatRelativeDate } from '../../time/format';
 import { formatIsoDate } from '../../time/time';
 import { useCurrentMinute } from '../../time/useClockValue';
-import { BoardRow } from './BoardRow';
+import { NoTrains } from './BoardFrame';
 import {
   getExpectedTime,
   hasServiceEnded,
@@ -27,9 +26,10 @@ interface Props {
   rows: Departure[];
   rowsPerDirection: number;
   direction: Direction | undefined;
-  isArrivals: boolean;
   startsNow: boolean;
-  onSelect: (row: Departure) => void;
+  notice: string | undefined;
+  seatsUpdatedAt: string | null;
+  renderRow: (row: Departure, nowMs: number) => ReactElement;
   onShowLater: (startTime: string) => void;
   onRefresh: () => Promise<unknown>;
 }
@@ -38,9 +38,10 @@ export function BoardList({
   rows,
   rowsPerDirection,
   direction,
-  isArrivals,
   startsNow,
-  onSelect,
+  notice,
+  seatsUpdatedAt,
+  renderRow,
   onShowLater,
   onRefresh,
 }: Props): ReactElement {
@@ -53,6 +54,7 @@ export function BoardList({
   );
   const [first] = upcoming;
   const last = upcoming.at(-1);
+  const hasEnded = startsNow && !!first && hasServiceEnded(first, nowMs);
   return (
     <CardList
       items={upcoming}
@@ -63,15 +65,12 @@ export function BoardList({
           ? undefined
           : formatRelativeDate(t, time, nowMs);
       }}
-      renderItem={(row) => (
-        <BoardRow row={row} isArrival={isArrivals} nowMs={nowMs} onPress={() => onSelect(row)} />
-      )}
+      renderItem={(row) => renderRow(row, nowMs)}
       header={
-        startsNow &&
-        !!first &&
-        hasServiceEnded(first, nowMs) && (
+        (hasEnded || !!notice) && (
           <View style={styles.header}>
-            <Banner icon={Moon} tone="primary" text={t('rail.serviceEnded')} />
+            {hasEnded && <Banner icon={Moon} tone="primary" text={t('rail.serviceEnded')} />}
+            {notice && <Banner icon={Info} tone="neutral" text={notice} />}
           </View>
         )
       }
@@ -83,23 +82,24 @@ export function BoardList({
               label={t('rail.laterTrains')}
               onPress={() => onShowLater(getExpectedTime(last))}
             />
+            {seatsUpdatedAt && (
+              <Footnote
+                text={t('rail.thsr.seatsUpdatedAt', {
+                  time: formatDatedTime(t, seatsUpdatedAt, nowMs),
+                })}
+              />
+            )}
             <Footnote text={t('common.disclaimer')} />
           </View>
         )
       }
-      empty={
-        <EmptyState
-          icon={TrainFront}
-          title={t('rail.noTrains.title')}
-          body={t(rows.length > 0 && !direction ? 'status.offline.body' : 'rail.noTrains.body')}
-        />
-      }
+      empty={<NoTrains isOutdated={rows.length > 0 && !direction} />}
       onRefresh={onRefresh}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  header: { marginBottom: SPACING.sm },
+  header: { gap: SPACING.sm, marginBottom: SPACING.sm },
   footer: { gap: SPACING.md },
 });

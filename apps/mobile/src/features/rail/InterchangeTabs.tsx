@@ -17,7 +17,9 @@ export function InterchangeTabs({ station, onChange }: Props): ReactElement | nu
   const { t } = useTranslation();
   const stations = [station, ...station.interchanges];
   const options = OPERATOR_ORDER.flatMap((operator) => {
-    const nearest = stations.find((candidate) => candidate.operator === operator);
+    const candidates = stations.filter((candidate) => candidate.operator === operator);
+    // From the Airport MRT's Taipei Main, riders expect the metro's, though Beimen is nearer.
+    const nearest = candidates.find(({ nameZh }) => nameZh === station.nameZh) ?? candidates[0];
     return nearest
       ? [{ value: nearest.stopId, label: t(`common.operators.${nearest.operator}`) }]
       : [];

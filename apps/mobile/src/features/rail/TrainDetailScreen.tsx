@@ -1,9 +1,11 @@
+import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardList } from '../../components/CardList';
 import { DataStatusBanner } from '../../components/DataStatusBanner';
 import { Footnote } from '../../components/Footnote';
+import { IconButton } from '../../components/IconButton';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -12,6 +14,9 @@ import { useAppNavigation, type ScreenProps } from '../../navigation/screens';
 import { formatDate } from '../../time/format';
 import { getMidnightMs } from '../../time/time';
 import { useTrainQuery } from './queries';
+import { formatStoppingType } from './thsr';
+import { TrainActions } from './TrainActions';
+import { TrainNotes } from './TrainNotes';
 import { getVehicleStopIndex } from './trainProgress';
 import { TrainStopRow } from './TrainStopRow';
 import { TrainSummaryCard } from './TrainSummaryCard';
@@ -30,6 +35,7 @@ export function TrainDetailScreen({ route }: ScreenProps<'TrainDetail'>): ReactE
     joinDetails(t, [
       `${getName(t, train.origin)} → ${getName(t, train.destination)}`,
       train.via && t(`rail.via.${train.via}`),
+      formatStoppingType(t, train.stoppingType),
       formatDate(t, getMidnightMs(train.serviceDate)),
     ]);
   const { trainNo } = route.params;
@@ -41,13 +47,28 @@ export function TrainDetailScreen({ route }: ScreenProps<'TrainDetail'>): ReactE
             train ? `${getName(t, train.route)} ${trainNo}` : t('rail.train.title', { trainNo })
           }
           subtitle={subtitle}
-        />
+        >
+          {train && (
+            <IconButton
+              icon={MapIcon}
+              label={t('rail.train.showOnMap')}
+              onPress={() =>
+                navigation.navigate('TrainMap', {
+                  operator: train.operator,
+                  trainNo,
+                  serviceDate: train.serviceDate,
+                })
+              }
+            />
+          )}
+        </ScreenHeader>
       }
       toolbar={
         train && (
           <>
             <DataStatusBanner query={query} />
             <TrainSummaryCard train={train} riderStopIndex={riderStopIndex} />
+            <TrainNotes train={train} />
           </>
         )
       }
@@ -82,6 +103,13 @@ export function TrainDetailScreen({ route }: ScreenProps<'TrainDetail'>): ReactE
           );
         }}
       </QueryContent>
+      {train && (
+        <TrainActions
+          train={train}
+          riderStopIndex={riderStopIndex}
+          destinationId={route.params.destinationId}
+        />
+      )}
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { CallStatusPill, describeCallStatus } from '../../components/CallStatusPill';
-import { OperatorBadge } from '../../components/LineBadge';
+import { LineBadge, OperatorBadge } from '../../components/LineBadge';
 import { Row } from '../../components/Row';
 import { StatusPill } from '../../components/StatusPill';
 import { StopTimelineRow } from '../../components/StopTimeline';
@@ -76,14 +76,29 @@ export function TrainStopRow({ train, stop, isHighlighted, onPress }: Props): Re
           {platform && isHighlighted ? (
             <StatusPill tone="neutral" label={platform} />
           ) : (
-            !stop.hasPassed &&
-            stop.interchangeOperators.map((operator) => (
-              <OperatorBadge key={operator} operator={operator} />
-            ))
+            !stop.hasPassed && <InterchangeBadges stop={stop} />
           )}
         </Row>
       </Row>
     </StopTimelineRow>
+  );
+}
+
+/** A metro is named by its lines, and a railway by its operator. */
+function InterchangeBadges({ stop }: { stop: TrainStop }): ReactElement {
+  const routes = stop.interchangeRoutes;
+  const railways = stop.interchangeOperators.filter(
+    (operator) => !routes.some((route) => route.operator === operator),
+  );
+  return (
+    <>
+      {routes.map((route) => (
+        <LineBadge key={route.id} label={route.shortNameEn} colorHex={route.colorHex} />
+      ))}
+      {railways.map((operator) => (
+        <OperatorBadge key={operator} operator={operator} />
+      ))}
+    </>
   );
 }
 

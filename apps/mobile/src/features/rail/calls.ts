@@ -8,7 +8,7 @@ export type Call = Pick<Departure, 'scheduledTime' | 'estimatedTime' | 'status' 
 // Service continues past midnight; a longer gap than this across it is the nightly break.
 const SERVICE_BREAK_MS = 120 * MINUTE_MS;
 
-export function getExpectedTime(call: Call): string {
+export function getExpectedTime(call: Pick<Call, 'scheduledTime' | 'estimatedTime'>): string {
   return call.estimatedTime ?? call.scheduledTime;
 }
 

@@ -1,10 +1,16 @@
 import { ApiError, readData, type Schemas } from '../../api/client';
-import { LIVE_REFRESH_INTERVAL_MS, useApiQuery, type ApiQuery } from '../../api/useApiQuery';
+import {
+  LIVE_REFRESH_INTERVAL_MS,
+  useApiQuery,
+  type ApiQuery,
+  type ApiQueryOptions,
+} from '../../api/useApiQuery';
 import { parseStopId } from '../stations/stopId';
 
 const BOARD_PATHS = new Map([
   ['TRA', '/boards/tra/{stationId}'],
   ['THSR', '/boards/thsr/{stationId}'],
+  ['AFR', '/boards/afr/{stationId}'],
 ] as const);
 
 export interface TrainKey {
@@ -13,9 +19,14 @@ export interface TrainKey {
   serviceDate?: string;
 }
 
-export function useBoardQuery(stopId: string, startTime?: string): ApiQuery<Schemas['RailBoard']> {
+export type RailwayBoardData = Schemas['RailBoard'] | Schemas['ThsrBoard'];
+
+export function getRailwayBoardOptions(
+  stopId: string,
+  startTime?: string,
+): ApiQueryOptions<RailwayBoardData> {
   const { operator, stationId } = parseStopId(stopId);
-  return useApiQuery({
+  return {
     key: ['railBoard', stopId, startTime ?? null],
     async load(api) {
       const path = BOARD_PATHS.get(operator as 'TRA');
@@ -24,7 +35,7 @@ export function useBoardQuery(stopId: string, startTime?: string): ApiQuery<Sche
     },
     refreshIntervalMs: LIVE_REFRESH_INTERVAL_MS,
     isPersisted: startTime === undefined,
-  });
+  };
 }
 
 export function useTrainQuery({

@@ -5,9 +5,9 @@ import { TrainDetailScreen } from './TrainDetailScreen';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
-    RailBoard: { stopId: string; direction?: string; startTime?: string };
-    /** `stopIndex` is the rider's stop, which the screen counts down to. */
-    TrainDetail: TrainKey & { stopIndex?: number | string };
+    RailBoard: { stopId: string; direction?: string; destinationId?: string; startTime?: string };
+    /** `stopIndex` is the rider's stop, which the screen counts down to and books from. */
+    TrainDetail: TrainKey & { stopIndex?: number | string; destinationId?: string };
   }
 }
 

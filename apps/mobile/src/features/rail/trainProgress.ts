@@ -1,5 +1,6 @@
 import type { Schemas } from '../../api/client';
-import { hasCallPassed } from './calls';
+import { toMs } from '../../time/time';
+import { getExpectedTime, hasCallPassed } from './calls';
 
 export type Train = Schemas['TrainDetail'];
 export type TrainStop = Schemas['TrainStop'];
@@ -28,4 +29,20 @@ function isTrainStandingAt({ position }: Train, stop: TrainStop): boolean {
 /** The stop at which the train stands, or which it approaches. */
 export function getVehicleStopIndex({ position }: Train): number | undefined {
   return position ? position.stopIndex + (position.isAtStop ? 0 : 1) : undefined;
+}
+
+/** The ride to book: from the rider's stop or else the next, to `destinationId` or else the end. */
+export function findRemainingRide(
+  train: Train,
+  riderStopIndex: number | undefined,
+  destinationId: string | undefined,
+  nowMs: number,
+): { origin: TrainStop; destination: TrainStop } | undefined {
+  const served = train.stops.filter(
+    (stop) => !stop.hasPassed && stop.status !== 'cancelled' && toMs(getExpectedTime(stop)) > nowMs,
+  );
+  const origin = served.slice(0, -1).find((stop) => stop.stopIndex === riderStopIndex) ?? served[0];
+  const later = served.filter((stop) => origin && stop.stopIndex > origin.stopIndex);
+  const destination = later.find((stop) => stop.stopId === destinationId) ?? later.at(-1);
+  return origin && destination && { origin, destination };
 }

@@ -6,13 +6,22 @@ import { OperatorBadge } from '../../components/LineBadge';
 import { ListRow } from '../../components/ListRow';
 import { formatDistance } from '../../geo/distance';
 import { getName, getOtherName, joinDetails, joinPhrases } from '../../i18n/names';
+import { isMetroStop, parseStopId } from './stopId';
 
 export type StationSummary = Schemas['InterchangeStation'];
 
 interface Props {
-  station: StationSummary;
+  station: StationSummary & { interchanges?: StationSummary[] };
   distanceM?: number;
   onPress: () => void;
+}
+
+/** A metro station's code on each of its lines, such as `BL12 R10`. */
+function formatStationCodes(station: Props['station']): string {
+  return [station, ...(station.interchanges ?? [])]
+    .filter(({ operator }) => operator === station.operator)
+    .map(({ stopId }) => parseStopId(stopId).stationId)
+    .join(' ');
 }
 
 export function StationRow({ station, distanceM, onPress }: Props): ReactElement {
@@ -23,7 +32,11 @@ export function StationRow({ station, distanceM, onPress }: Props): ReactElement
     <ListRow
       leading={<OperatorBadge operator={station.operator} />}
       title={name}
-      subtitle={joinDetails(t, [getOtherName(t, station), distance])}
+      subtitle={joinDetails(t, [
+        isMetroStop(station.stopId) && formatStationCodes(station),
+        getOtherName(t, station),
+        distance,
+      ])}
       accessibilityLabel={joinPhrases(t, [
         name,
         t(`common.operators.${station.operator}`),

@@ -1,3 +1,6 @@
 import type { fares as source } from '../zh-Hant/fares';
 
-export const fares: typeof source = {};
+export const fares: typeof source = {
+  cabins: { standard: 'Standard', business: 'Business', nonReserved: 'Non-reserved' },
+  cabinFare: '{{cabin}} {{price}}',
+};

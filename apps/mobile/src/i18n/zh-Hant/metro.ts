@@ -1,1 +1,22 @@
-export const metro = {};
+export const metro = {
+  arriving: '進站中',
+  express: '直達車',
+  loopToward: '{{direction}} 往{{name}}',
+  firstTrain: '首班 {{time}}',
+  lastTrain: '末班 {{time}}',
+  isLastTrain: '末班車',
+  following: '下一班 {{minutes}} 分',
+  headway: '每 {{minutes}} 分一班',
+  nextService: '下一班車',
+  notInService: '非營運時間',
+  noTimes: '暫無時刻',
+  carCrowding: '第 {{car}} 節{{level}}',
+  crowding: {
+    comfortable: '舒適',
+    moderate: '普通',
+    busy: '略擁擠',
+    crowded: '擁擠',
+  },
+  crowdingNote: '色塊是下一班車各節車廂的擁擠度，最左邊是第 1 節。',
+  timetableOnly: '以上依時刻表與班距顯示，實際到站時間以現場為準。',
+};
