@@ -1,5 +1,6 @@
 import type { FreewayServices } from '../services/freeway';
+import { NativeCameraView } from './NativeCameraView';
 
 export function createNativeFreewayServices(): FreewayServices {
-  return {};
+  return { CameraView: NativeCameraView };
 }

@@ -1,1 +1,14 @@
-export type FreewayServices = object;
+import type { ComponentType } from 'react';
+
+export interface CameraViewProps {
+  /** An http(s) URL of an MJPEG stream or an image. */
+  url: string;
+  /** Called when the first frame is visible. */
+  onLoad: () => void;
+  onError: () => void;
+}
+
+export interface FreewayServices {
+  /** Fills its parent. */
+  CameraView: ComponentType<CameraViewProps>;
+}

@@ -1,1 +1,1 @@
-export {};
+jest.mock('react-native-webview', () => ({ WebView: () => null }));

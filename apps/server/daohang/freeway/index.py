@@ -40,7 +40,7 @@ def build_freeway_index(_: Dataset, session: Session) -> FreewayIndex:
             segment.detectors.reverse()
             segment.cctvs.reverse()
     roads = {row.road_id: describe_road(row) for row in rows}
-    return FreewayIndex(roads, segments, build_freeway_network(rows))
+    return FreewayIndex(roads, segments, build_freeway_network(rows, list(roads.values())))
 
 
 def get_driving_order(row: SegmentRow) -> tuple[str, bool, float]:

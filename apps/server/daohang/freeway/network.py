@@ -5,7 +5,7 @@ from itertools import groupby
 
 from daohang.freeway.carriageway import Carriageway, build_carriageways, get_carriageway_key
 from daohang.freeway.models import SegmentRow
-from daohang.freeway.schemas import FreewayNetwork, FreewayShape
+from daohang.freeway.schemas import FreewayNetwork, FreewayRoad, FreewayShape
 from daohang.geometry import round_coordinates, simplify_coordinates
 from daohang.schemas import LatLon
 
@@ -14,11 +14,15 @@ SIMPLIFY_TOLERANCE_M = 3
 TRANSFER_RAMP_WORD = "轉接"
 
 
-def build_freeway_network(segments: Sequence[SegmentRow]) -> FreewayNetwork:
+def build_freeway_network(
+    segments: Sequence[SegmentRow], roads: list[FreewayRoad]
+) -> FreewayNetwork:
     """`segments` are grouped by carriageway, in driving order."""
     shapes = [
         FreewayShape(
             segment_id=segment.id,
+            road_id=segment.road_id,
+            direction=segment.direction,
             level=segment.level,
             geometry=round_coordinates(
                 simplify_coordinates(segment.shape.coordinates, SIMPLIFY_TOLERANCE_M)
@@ -27,7 +31,7 @@ def build_freeway_network(segments: Sequence[SegmentRow]) -> FreewayNetwork:
         for segment in segments
         if segment.shape
     ]
-    return FreewayNetwork(shapes=shapes, ramps=list_ramps(segments))
+    return FreewayNetwork(roads=roads, shapes=shapes, ramps=list_ramps(segments))
 
 
 def list_ramps(segments: Sequence[SegmentRow]) -> list[LatLon]:

@@ -59,11 +59,14 @@ class FreewaySegmentDetail(LiveResponse):
 
 class FreewayShape(Schema):
     segment_id: str
+    road_id: str
+    direction: RoadDirection
     level: RoadLevel
     geometry: Geometry
 
 
 class FreewayNetwork(Schema):
+    roads: list[FreewayRoad]
     shapes: list[FreewayShape] = Field(description="Each runs in the direction of travel.")
     ramps: list[LatLon] = Field(description="Where a viaduct and the road below it connect.")
 

@@ -1,4 +1,5 @@
-import type { ScreenDefinition } from '../../navigation/screens';
+import { defineScreen } from '../../navigation/screens';
+import { FreewayScreen } from './FreewayScreen';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
@@ -6,4 +7,6 @@ declare module '../../navigation/screens' {
   }
 }
 
-export const freewayScreens: ScreenDefinition[] = [];
+export const freewayScreens = [
+  defineScreen('Freeway', FreewayScreen, { path: 'freeway', hidesTabBar: true }),
+];

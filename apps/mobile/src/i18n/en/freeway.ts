@@ -1,3 +1,73 @@
 import type { freeway as source } from '../zh-Hant/freeway';
 
-export const freeway: typeof source = {};
+export const freeway: typeof source = {
+  title: 'Freeways',
+  road: 'Choose a road',
+  showMap: 'Show map',
+  showList: 'Show list',
+  segmentName: '{{start}} to {{end}}',
+  speed: '{{speed}} km/h',
+  limit: 'Limit {{limit}}',
+  footnote:
+    'Tap a segment for its detectors, or hold it for the live camera. Speed-camera positions are a guide only; follow the road signs.',
+  directions: { northbound: 'North', southbound: 'South', eastbound: 'East', westbound: 'West' },
+  levels: { auto: 'Auto', elevated: 'Elevated', surface: 'Surface' },
+  congestion: {
+    clear: 'Clear',
+    slow: 'Slow',
+    jammed: 'Jammed',
+    closed: 'Closed',
+    unknown: 'No data',
+  },
+  empty: {
+    title: 'No freeway data yet',
+    body: 'The road list isn’t ready. Try again in a moment.',
+  },
+  detectors: {
+    title: 'Speed at each detector (km/h)',
+    reading: '{{marker}} · {{speed}}',
+    none: 'This segment has no detectors.',
+    failed: 'Detector speeds can’t be loaded right now.',
+  },
+  travelTime: {
+    from: 'From interchange',
+    to: 'To interchange',
+    closed: 'Road closed on the way',
+    unknown: 'No travel time right now',
+    estimated: 'Includes an estimate for segments with no data ({{total}}).',
+  },
+  camera: {
+    title: 'Live camera',
+    connecting: 'Connecting to the camera',
+    failed: 'Can’t play this camera',
+    failedHint: 'It may be under repair. Retry, or choose another position.',
+    offlineHint: 'Live cameras need a connection.',
+    credit: 'Video: Freeway Bureau, MOTC',
+  },
+  driving: {
+    title: 'Driving mode',
+    start: 'Start driving mode',
+    end: 'End driving mode',
+    isOn: 'Driving mode is on',
+    open: 'Open',
+    notice: 'You’ll be warned before speed cameras.',
+    position: 'Your position',
+    waitingForGps: 'Waiting for GPS',
+    noCameraAhead: 'No known camera ahead',
+    cameraAhead: 'Camera in {{metres}} m',
+    spokenAlert: 'Speed camera in {{metres}} metres. The limit is {{limit}}.',
+    noCameraData: 'No speed-camera data yet, so there are no warnings.',
+    levelQuestion: 'Are you on the elevated road or the surface road?',
+    recordTitle: 'Drive',
+    saved: 'Drive saved to your history',
+    tooShort: 'Driving mode ended. The drive was too short to save.',
+    timedOut: {
+      title: 'Driving mode ended',
+      body: 'You haven’t moved for an hour, so camera warnings are off.',
+    },
+    locationDenied: {
+      title: 'Location is off for Daohang',
+      body: 'Camera warnings need your position and speed. Both stay on this phone.',
+    },
+  },
+};
