@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Response } from '@playwright/test';
 
 import { expect, getVisibleText, test } from './fixtures';
 
@@ -33,4 +33,21 @@ test('a rider lists the high-speed trains between two stations with their fare',
   await expect(
     page.getByRole('button', { name: /^08:\d\d – .*THSR \d+, Direct · \$[\d,]+/ }).first(),
   ).toBeInViewport();
+});
+
+test('acceptance 6: with bus excluded, no option has a bus leg', async ({ page }) => {
+  const listModes = async (response: Promise<Response>) => {
+    const { plans } = await (await response).json();
+    return plans.flatMap((plan) => plan.legs.map((leg) => leg.mode));
+  };
+  const withBus = page.waitForResponse(/\/plans\?/);
+  await page.goto('/plan?origin=25.0455,121.5255&destination=TRA:3300');
+  expect(await listModes(withBus)).toContain('bus');
+
+  const withoutBus = page.waitForResponse(/\/plans\?.*modes=/);
+  await page.getByRole('button', { name: 'All modes' }).click();
+  await page.getByRole('checkbox', { name: 'Bus', exact: true }).click();
+
+  expect(await listModes(withoutBus)).not.toContain('bus');
+  await expect(page.getByRole('button', { name: /Fastest/ })).toBeAttached();
 });

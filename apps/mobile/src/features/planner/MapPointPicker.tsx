@@ -8,13 +8,17 @@ import { BottomBar } from '../../components/BottomBar';
 import { Icon } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import type { Position } from '../../services/location';
+import { isInBounds } from '../../geo/camera';
+import { getName } from '../../i18n/names';
+import type { MapBounds } from '../../services/map';
 import { useRiderLocation } from '../location/useRiderLocation';
 import { TransitMap } from '../map/TransitMap';
 import { useNetworkQuery } from '../stations/queries';
 import { formatPointId, type Endpoint } from './endpoint';
 
 const PIN_SIZE = 40;
+const FOCUS_RADIUS_DEGREES = 0.015;
+const STATION_CLEARANCE = 40;
 
 interface Props {
   onSelect: (endpoint: Endpoint) => void;
@@ -26,8 +30,32 @@ export function MapPointPicker({ onSelect, onCancel }: Props): ReactElement {
   const { t } = useTranslation();
   const network = useNetworkQuery().data;
   const { position } = useRiderLocation();
-  const [focusPositions] = useState(position ? [position] : []);
-  const [center, setCenter] = useState<Position>();
+  const [focusPositions] = useState(() =>
+    position
+      ? [-FOCUS_RADIUS_DEGREES, FOCUS_RADIUS_DEGREES].map((offset) => ({
+          lat: position.lat + offset,
+          lon: position.lon + offset,
+        }))
+      : [],
+  );
+  const [bounds, setBounds] = useState<MapBounds>();
+  const center = bounds && {
+    lat: (bounds.south + bounds.north) / 2,
+    lon: (bounds.west + bounds.east) / 2,
+  };
+  const markers = network?.stations
+    .filter((station) => bounds && isInBounds(station, bounds))
+    .map((station) => {
+      const label = getName(t, station);
+      return {
+        id: station.stopId,
+        lat: station.lat,
+        lon: station.lon,
+        label,
+        accessibilityLabel: label,
+        clearance: STATION_CLEARANCE,
+      };
+    });
   const lines = useMemo(
     () =>
       network?.lines.map(({ id, geometry, colorHex }) => ({ id, coordinates: geometry, colorHex })),
@@ -43,9 +71,8 @@ export function MapPointPicker({ onSelect, onCancel }: Props): ReactElement {
         <TransitMap
           lines={lines}
           focusPositions={focusPositions}
-          onBoundsChange={({ south, west, north, east }) =>
-            setCenter({ lat: (south + north) / 2, lon: (west + east) / 2 })
-          }
+          markers={markers}
+          onBoundsChange={setBounds}
           style={styles.fill}
         />
         <View style={styles.pin}>

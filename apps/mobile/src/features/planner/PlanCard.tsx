@@ -10,7 +10,8 @@ import { Row } from '../../components/Row';
 import { StatusPill } from '../../components/StatusPill';
 import { Touchable } from '../../components/Touchable';
 import { joinPhrases } from '../../i18n/names';
-import { useIsLargeText } from '../../theme/theme';
+import { useDetailParams } from '../../navigation/columns';
+import { useAppTheme, useIsLargeText } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { formatRelativeDate } from '../../time/format';
 import { formatIsoDate, getMinutesBetween } from '../../time/time';
@@ -41,6 +42,8 @@ export function PlanCard({ plan, onPress }: { plan: Plan; onPress: () => void })
     formatPlanFacts(t, plan),
     departure,
   ]);
+  const { colors } = useAppTheme();
+  const isSelected = useDetailParams('PlanDetail')?.planId === plan.id;
   const isStacked = useIsLargeText();
   const duration = (
     <AppText variant="title" style={styles.duration}>
@@ -48,7 +51,7 @@ export function PlanCard({ plan, onPress }: { plan: Plan; onPress: () => void })
     </AppText>
   );
   return (
-    <Card>
+    <Card style={isSelected && { backgroundColor: colors.primaryContainer }}>
       <Touchable aria-label={sentence} onPress={onPress} style={styles.content}>
         <Row isSpread style={styles.heading}>
           <Row wraps style={styles.times}>

@@ -25,7 +25,13 @@ import { StartTripButton } from '../tracking/StartTripButton';
 import { isPointId } from './endpoint';
 import { openRide } from './openRide';
 import { PlanMap } from './PlanMap';
-import { formatItinerary, formatPlanFacts, formatSpanDuration, formatTimeSpan } from './planText';
+import {
+  formatFare,
+  formatItinerary,
+  formatWalkDistance,
+  formatSpanDuration,
+  formatTimeSpan,
+} from './planText';
 import { PlanTimeline } from './PlanTimeline';
 import { usePlansQuery, type Plan } from './queries';
 
@@ -44,7 +50,8 @@ export function PlanDetailScreen({ route }: ScreenProps<'PlanDetail'>): ReactEle
       getCalendarDaysBetween(nowMs, plan.departAt) !== 0 &&
         formatRelativeDate(t, plan.departAt, nowMs),
       formatSpanDuration(t, plan),
-      formatPlanFacts(t, plan),
+      formatFare(t, plan.fare),
+      formatWalkDistance(t, plan),
     ]);
 
   const sharePlan = (sharedPlan: Plan): void => {

@@ -14,6 +14,7 @@ import { Touchable } from '../../components/Touchable';
 import { getName, joinDetails } from '../../i18n/names';
 import { TOUCH_TARGET } from '../../theme/tokens';
 import { formatClockTime } from '../../time/time';
+import { BookButton } from '../booking/BookButton';
 import { formatFare, formatRideName } from './planText';
 import type { Leg } from './queries';
 
@@ -64,6 +65,18 @@ export function RideRows({ leg, ride, onPress }: Props): ReactElement {
               )}
             </Row>
           </Touchable>
+          {ride.route.operator && ride.trainNo && (
+            <BookButton
+              variant="link"
+              operator={ride.route.operator}
+              routeId={ride.route.id}
+              trainNo={ride.trainNo}
+              serviceDate={ride.serviceDate}
+              originStopId={leg.fromId}
+              destinationStopId={leg.toId}
+              departureTime={leg.departAt}
+            />
+          )}
         </Row>
       </StopTimelineRow>
       {isExpanded &&

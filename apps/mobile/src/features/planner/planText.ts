@@ -45,12 +45,15 @@ export function formatTransferCount(t: TFunction, count: number): string {
   return count === 0 ? t('planner.direct') : t('planner.transfers', { count });
 }
 
+export function formatWalkDistance(t: TFunction, { totalWalkM }: Plan): string | false {
+  return totalWalkM > 0 && t('planner.walkDistance', { distance: formatDistance(t, totalWalkM) });
+}
+
 export function formatPlanFacts(t: TFunction, plan: Plan): string {
   return joinDetails(t, [
     formatFare(t, plan.fare),
     plan.legs.some((leg) => leg.ride) && formatTransferCount(t, plan.transferCount),
-    plan.totalWalkM > 0 &&
-      t('planner.walkDistance', { distance: formatDistance(t, plan.totalWalkM) }),
+    formatWalkDistance(t, plan),
   ]);
 }
 

@@ -3,7 +3,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { buildStation, HSINCHU } from '../../../test/builders';
 import { buildErrorResponse } from '../../../test/fakeApi';
 import { buildLeg, buildPlan, buildPlanResults } from '../../../test/planBuilders';
-import { renderApp } from '../../../test/renderApp';
+import { advanceTime, renderApp } from '../../../test/renderApp';
 import { usePlannerPreferences } from './preferences';
 
 const PLAN_LINK = 'plan?origin=TRA:1000&destination=TRA:1210';
@@ -140,6 +140,20 @@ test.each([
   await userEvent.press(await screen.findByText('08:10 – 09:20'));
 
   expect(screen.queryAllByText('Tight transfer')).toHaveLength(expectedCount);
+});
+
+test('a point chosen on the map becomes the destination', async () => {
+  const api = await renderApp('plan?origin=TRA:1000', { routes: { '/plans': buildPlanResults() } });
+  await userEvent.press(await screen.findByRole('button', { name: 'To' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Choose on the map' }));
+  await fireEvent(await screen.findByTestId('map'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 700 } },
+  });
+  await advanceTime(1000);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Use this point' }));
+
+  expect(getLastPlanParams(api).get('destination')).toMatch(/^23\.\d{4},12\d\.\d{4}$/);
 });
 
 test('an empty result says why', async () => {
