@@ -3,17 +3,17 @@ from typing import Literal
 
 from pydantic import Field
 
-from daohang.schemas import LiveResponse, Schema
+from daohang.bus.schemas import CityName
+from daohang.schemas import LiveResponse
 
 BikeSystem = Literal["standard", "electric", "second"]
 BikeStatus = Literal["operating", "suspended", "closed", "unknown"]
 
 
-class BikeStationSummary(Schema):
+class BikeStationSummary(CityName):
     id: str
     name_zh: str
     name_en: str
-    city: str = Field(description="TDX's city name, such as `NewTaipei`.")
     lat: float
     lon: float
 

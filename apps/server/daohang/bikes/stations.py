@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from daohang.bikes.models import BikeStationRow
 from daohang.bikes.schemas import BikeStationSummary
+from daohang.bus.cities import CITIES
 from daohang.dataset import Dataset
 from daohang.errors import NotFoundError
 from daohang.point_index import PointIndex
@@ -43,4 +44,14 @@ def build_bike_index(_: Dataset, session: Session) -> StationIndex:
 
 
 def summarize_station(station: Station) -> BikeStationSummary:
-    return BikeStationSummary.model_validate(station, from_attributes=True)
+    city = CITIES[station.city]
+    return BikeStationSummary(
+        id=station.id,
+        name_zh=station.name_zh,
+        name_en=station.name_en,
+        lat=station.lat,
+        lon=station.lon,
+        city=city.code,
+        city_zh=city.name_zh,
+        city_en=city.name_en,
+    )

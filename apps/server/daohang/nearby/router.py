@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from fastapi import APIRouter
 
 from daohang.bikes.live import find_nearby_stations
+from daohang.bus.nearby import list_nearby_buses
 from daohang.context import Context
 from daohang.geo_parameters import PositionParameter
 from daohang.nearby.schemas import NearbyDepartures
@@ -23,13 +24,14 @@ router = APIRouter()
 async def list_nearby_departures(context: Context, position: PositionParameter) -> NearbyDepartures:
     stations = find_stations(context.dataset, position, math.inf)
     in_range = [station for station in stations if station.distance_m <= RADIUS_M]
-    bikes, station_trains = await asyncio.gather(
+    bus_stops, bikes, station_trains = await asyncio.gather(
+        list_nearby_buses(context, position, RADIUS_M),
         find_nearby_stations(context, position, BIKE_STATION_COUNT, RADIUS_M),
         asyncio.gather(*(find_station_trains(context, station) for station in in_range)),
     )
     return NearbyDepartures(
-        **dict(merge_sources([bikes, *(trains.source for trains in station_trains)])),
-        bus_stops=[],
+        **dict(merge_sources([*bus_stops, bikes, *(trains.source for trains in station_trains)])),
+        bus_stops=bus_stops,
         train_directions=[item for trains in station_trains for item in trains.directions],
         bike_stations=bikes.stations,
         nearest_stations=stations[:NEAREST_STATION_COUNT],

@@ -14,6 +14,15 @@ def list_directions(body, operator):
     return [item for item in body["trainDirections"] if item["station"]["operator"] == operator]
 
 
+def test_bus_route_is_listed_once_in_each_direction(api):
+    arrivals = [item for stop in get_nearby(api)["busStops"] for item in stop["arrivals"]]
+
+    directions = [
+        item["estimate"]["direction"] for item in arrivals if item["route"]["number"] == "307"
+    ]
+    assert sorted(directions) == [0, 1]
+
+
 def test_railway_station_lists_each_direction_once(api):
     assert len(list_directions(get_nearby(api), "TRA")) == 2
 
@@ -54,7 +63,7 @@ def test_remote_position_gets_only_nearest_stations(api):
     assert [station["operator"] for station in body["nearestStations"]] == ["AFR"] * 3
 
 
-@pytest.mark.parametrize("fault_path", ["/Bike/", "/TRA/"])
+@pytest.mark.parametrize("fault_path", ["/Bike/", "/TRA/", "/Bus/"])
 def test_failed_feed_is_reported_and_trains_stay(api, fault_path):
     api.fake.fault, api.fake.fault_path = "serverError", fault_path
 

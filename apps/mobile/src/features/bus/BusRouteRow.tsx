@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow';
-import { joinDetails, joinPhrases } from '../../i18n/names';
+import { joinDetails, joinPhrases, pickText } from '../../i18n/names';
 import { formatEndpoints, getCityName, getRouteNumber, type BusRouteSummary } from './busText';
 import { RouteBadge } from './RouteBadge';
 
 interface Props {
   route: BusRouteSummary;
-  /** Replaces the route's city. */
+  /** Replaces the route's city or operator. */
   subtitle?: string;
   onPress: () => void;
 }
@@ -17,8 +17,10 @@ export function BusRouteRow({ route, subtitle, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const number = getRouteNumber(t, route);
   const endpoints = formatEndpoints(t, route);
-  const details =
-    subtitle ?? joinDetails(t, [getCityName(t, route), route.isLoop && t('bus.loop')]);
+  const provider = route.isCoach
+    ? pickText(t, route.operator, route.operatorEn)
+    : getCityName(t, route);
+  const details = subtitle ?? joinDetails(t, [provider, route.isLoop && t('bus.loop')]);
   return (
     <ListRow
       leading={<RouteBadge label={number} />}

@@ -1,10 +1,15 @@
 import { defineScreen } from '../../navigation/screens';
+import { NearbyScreen } from '../nearby/NearbyScreen';
 import { HomeScreen } from './HomeScreen';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
     Home: undefined;
+    Nearby: undefined;
   }
 }
 
-export const homeScreens = [defineScreen('Home', HomeScreen, { path: '' })];
+export const homeScreens = [
+  defineScreen('Home', HomeScreen, { path: '' }),
+  defineScreen('Nearby', NearbyScreen, { path: 'nearby' }),
+];

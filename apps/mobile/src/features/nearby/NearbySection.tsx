@@ -32,19 +32,24 @@ const FILTER_INTERVAL_MS = 10_000;
 export function NearbySection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const location = useRiderLocation();
   return (
     <>
       <SectionHeader
         title={t('nearby.title')}
         action={{ label: t('nearby.map'), onPress: () => navigation.navigate('MapTab') }}
       />
-      {location.position ? (
-        <NearbyLists position={location.position} />
-      ) : (
-        <PositionPlaceholder location={location} onSearch={() => navigation.navigate('Search')} />
-      )}
+      <NearbyContent />
     </>
+  );
+}
+
+export function NearbyContent(): ReactElement {
+  const navigation = useAppNavigation();
+  const location = useRiderLocation();
+  return location.position ? (
+    <NearbyLists position={location.position} />
+  ) : (
+    <PositionPlaceholder location={location} onSearch={() => navigation.navigate('Search')} />
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Schemas } from '../../api/client';
 import { CardSection } from '../../components/CardSection';
 import { measureDistanceM } from '../../geo/distance';
 import { LocationPrompt } from '../location/LocationPrompt';
@@ -9,6 +10,11 @@ import { useNetworkQuery } from '../stations/queries';
 import { StationRow, type StationSummary } from '../stations/StationRow';
 
 const NEAREST_COUNT = 4;
+
+/** A metro transfer station has one stop for each of its lines. */
+function isFirstStopOfStation({ operator, stopId, interchanges }: Schemas['Station']): boolean {
+  return !interchanges.some((other) => other.operator === operator && other.stopId < stopId);
+}
 
 export function NearestStations({
   onSelect,
@@ -21,18 +27,9 @@ export function NearestStations({
   const stations = useNetworkQuery().data?.stations ?? [];
   if (!position) return <LocationPrompt location={location} />;
   const nearest = stations
+    .filter(isFirstStopOfStation)
     .map((station) => ({ station, distanceM: measureDistanceM(position, station) }))
     .sort((first, second) => first.distanceM - second.distanceM)
-    // A metro transfer station is listed once for each of its lines.
-    .filter(
-      ({ station }, index, all) =>
-        !all
-          .slice(Math.max(index - NEAREST_COUNT, 0), index)
-          .some(
-            ({ station: nearer }) =>
-              nearer.operator === station.operator && nearer.nameZh === station.nameZh,
-          ),
-    )
     .slice(0, NEAREST_COUNT);
   return (
     <CardSection title={t('search.nearest')}>

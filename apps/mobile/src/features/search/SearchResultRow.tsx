@@ -6,6 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { getName, getOtherName, joinDetails } from '../../i18n/names';
 import { BusRouteRow } from '../bus/BusRouteRow';
 import { BusStopRow } from '../bus/BusStopRow';
+import { getCityName } from '../bus/busText';
 import { StationRow } from '../stations/StationRow';
 import type { SearchResult } from './searchResult';
 
@@ -30,7 +31,10 @@ export function SearchResultRow({ result, onSelect }: Props): ReactElement {
         <ListRow
           icon={Bike}
           title={getName(t, result.station)}
-          subtitle={joinDetails(t, [getOtherName(t, result.station)])}
+          subtitle={joinDetails(t, [
+            getCityName(t, result.station),
+            getOtherName(t, result.station),
+          ])}
           onPress={select}
         />
       );

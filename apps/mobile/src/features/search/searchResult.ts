@@ -5,7 +5,7 @@ export type SearchResult =
   | { kind: 'station'; id: string; station: StationSummary }
   | { kind: 'busRoute' | 'coachRoute'; id: string; route: Schemas['BusRouteSummary'] }
   | { kind: 'busStop'; id: string; stop: Schemas['BusStopSummary'] }
-  | { kind: 'bikeStation'; id: string; station: Schemas['BikeStation'] };
+  | { kind: 'bikeStation'; id: string; station: Schemas['BikeStationSummary'] };
 
 export type ResultKind = SearchResult['kind'];
 
@@ -28,8 +28,6 @@ export function listResults(response: Schemas['SearchResults'], kind: ResultKind
     case 'busStop':
       return response.busStops.map((stop) => ({ kind, id: stop.stopId, stop }));
     case 'bikeStation':
-      return ((response as { bikeStations?: Schemas['BikeStation'][] }).bikeStations ?? []).map(
-        (station) => ({ kind, id: station.id, station }),
-      );
+      return response.bikeStations.map((station) => ({ kind, id: station.id, station }));
   }
 }
