@@ -17,5 +17,15 @@ function BrowserCommandKeyListener({ onKey }: CommandKeyListenerProps): null {
 }
 
 export function createFakeSystemServices(): SystemServices {
-  return { CommandKeyListener: BrowserCommandKeyListener };
+  return {
+    CommandKeyListener: BrowserCommandKeyListener,
+    // A browser has no assistant, launcher or home screen.
+    shortcuts: {
+      acceptsStations: false,
+      setStations: async () => undefined,
+      setShortcuts: async () => undefined,
+      subscribe: () => () => undefined,
+    },
+    widgets: null,
+  };
 }

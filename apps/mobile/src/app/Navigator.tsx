@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ShortcutSync } from '../features/shortcuts/ShortcutSync';
 import { useIsTwoColumn } from '../navigation/columns';
 import type { TabParamList } from '../navigation/screens';
 import { useAppTheme, type AppTheme } from '../theme/theme';
@@ -84,6 +85,7 @@ export function Navigator(): ReactElement {
         ))}
       </Tabs.Navigator>
       {isReady && <KeyboardShortcuts />}
+      {isReady && <ShortcutSync />}
     </NavigationContainer>
   );
 }

@@ -25,6 +25,7 @@ import { usePersonalization } from '../premium/personalization';
 import { PremiumCard } from '../premium/PremiumCard';
 import { RewardedVideoRow } from '../premium/RewardedVideoRow';
 import { useRewardedVideo } from '../premium/useRewardedVideo';
+import { ShortcutsRow } from '../shortcuts/ShortcutsRow';
 import { TrackingSettingsRow } from '../tracking/TrackingSettingsRow';
 import { useSettings } from './store';
 
@@ -51,6 +52,9 @@ export function MoreScreen(): ReactElement {
           </Selectable>
           <Selectable opens="Alerts">
             <AlertsRow />
+          </Selectable>
+          <Selectable opens="Shortcuts">
+            <ShortcutsRow />
           </Selectable>
         </Card>
         <SectionHeader title={t('settings.title')} />
@@ -80,7 +84,9 @@ export function MoreScreen(): ReactElement {
             />
           </Selectable>
           <TrackingSettingsRow />
-          <PlannerSettingsRow />
+          <Selectable opens="PlannerSettings">
+            <PlannerSettingsRow />
+          </Selectable>
         </Card>
         <Card isDivided>
           {watchVideo && <RewardedVideoRow onPress={watchVideo} />}

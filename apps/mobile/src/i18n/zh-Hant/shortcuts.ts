@@ -1,1 +1,51 @@
-export const shortcuts = {};
+export const shortcuts = {
+  title: '捷徑',
+  none: '尚未建立',
+  create: '加入捷徑',
+  edit: '編輯捷徑',
+  editNamed: '編輯「{{name}}」',
+  name: '名稱',
+  namePlaceholder: '例如：上班',
+  nameHint: '取一個簡短好唸的名稱，語音助理和 App 圖示選單都會用到。',
+  errors: {
+    empty: '請輸入名稱。',
+    duplicate: '已經有同名的捷徑。',
+  },
+  save: '儲存',
+  delete: '刪除捷徑',
+  saved: '已儲存「{{name}}」',
+  notSaved: '「{{name}}」尚未儲存',
+  deleted: '已刪除「{{name}}」',
+  syncFailed: '無法更新系統的捷徑',
+  empty: {
+    title: '還沒有通勤捷徑',
+    body: '幫常用的看板或路線取個名字，一句話就能打開。',
+  },
+  addFrom: '從常用或路線建立',
+  fromPlan: {
+    title: '規劃路線',
+    body: '選好起訖點，再點麥克風圖示',
+  },
+  phrase: '「用島航開啟{{name}}」',
+  inLauncher: '長按島航圖示即可開啟',
+  builtIn: {
+    station: '車站',
+    departures: '發車時刻',
+    nearbyBus: '附近公車站',
+    nearbyBikes: '附近單車',
+  },
+  ios: {
+    heading: '對 Siri 說',
+    station: '「用島航查車站」',
+    departures: '「用島航查下一班車」',
+    nearbyBus: '「用島航找附近的公車站」',
+    nearbyBikes: '「用島航找附近的單車」',
+  },
+  android: {
+    heading: '長按島航圖示',
+    station: '直接開始搜尋車站',
+    departures: '查看常用站點的下一班車',
+    nearbyBus: '查看附近站牌的到站時間',
+    nearbyBikes: '查看附近的可借車輛與空位',
+  },
+};
