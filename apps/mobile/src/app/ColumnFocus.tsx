@@ -1,4 +1,5 @@
 import {
+  NavigationContainerRefContext,
   NavigationContext,
   NavigationIndependentTree,
   NavigationRouteContext,
@@ -20,6 +21,7 @@ import { ColumnContext } from '../navigation/columns';
  */
 export function ColumnFocus({ children }: { children: ReactElement }): ReactElement {
   const isVisible = use(ColumnContext)?.isVisible;
+  const container = use(NavigationContainerRefContext);
   const preventRemove = use(PreventRemoveContext);
   const route = useRoute();
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
@@ -30,11 +32,13 @@ export function ColumnFocus({ children }: { children: ReactElement }): ReactElem
   if (isVisible === undefined) return children;
   return (
     <NavigationIndependentTree>
-      <NavigationRouteContext value={route}>
-        <NavigationContext value={columnNavigation}>
-          <PreventRemoveContext value={preventRemove}>{children}</PreventRemoveContext>
-        </NavigationContext>
-      </NavigationRouteContext>
+      <NavigationContainerRefContext value={container}>
+        <NavigationRouteContext value={route}>
+          <NavigationContext value={columnNavigation}>
+            <PreventRemoveContext value={preventRemove}>{children}</PreventRemoveContext>
+          </NavigationContext>
+        </NavigationRouteContext>
+      </NavigationContainerRefContext>
     </NavigationIndependentTree>
   );
 }

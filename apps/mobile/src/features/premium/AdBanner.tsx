@@ -11,6 +11,7 @@ import { Touchable } from '../../components/Touchable';
 import { joinPhrases } from '../../i18n/names';
 import { useAppNavigation } from '../../navigation/screens';
 import { SPACING, TOUCH_TARGET } from '../../theme/tokens';
+import { useIsDriving } from '../freeway/useIsDriving';
 import { useIsTripActive } from '../tracking/useIsTripActive';
 import { useIsAdFreeToday, useIsPremium } from './entitlement';
 import { useRewardedVideo } from './useRewardedVideo';
@@ -20,7 +21,7 @@ export function AdBanner(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const watchVideo = useRewardedVideo();
-  const reasonsToHide = [useIsPremium(), useIsAdFreeToday(), useIsTripActive()];
+  const reasonsToHide = [useIsPremium(), useIsAdFreeToday(), useIsTripActive(), useIsDriving()];
   if (reasonsToHide.includes(true)) return null;
   return (
     <Card isDivided>

@@ -17,3 +17,20 @@ test('choosing the dark theme changes the text colour', async () => {
 
   expect(screen.getByRole('heading', { name: 'Appearance' })).toHaveStyle({ color: '#ECEDEE' });
 });
+
+test.each([/TDX platform/, 'Official notices take precedence.', 'This app sells no tickets'])(
+  'About states %s',
+  async (text) => {
+    await renderApp('about');
+
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  },
+);
+
+test('a package opens its licence text', async () => {
+  await renderApp('about/licenses');
+
+  await userEvent.press(await screen.findByRole('button', { name: 'zustand, MIT' }));
+
+  expect(await screen.findByText(/Permission is hereby granted/)).toBeOnTheScreen();
+});
