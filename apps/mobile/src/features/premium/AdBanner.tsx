@@ -17,7 +17,7 @@ import { useIsAdFreeToday, useIsPremium } from './entitlement';
 import { useRewardedVideo } from './useRewardedVideo';
 
 /** A first-party ad for browsing screens. It takes its own space and never covers content. */
-export function AdBanner(): ReactElement | null {
+export function AdBanner({ offersVideo = true }: { offersVideo?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const watchVideo = useRewardedVideo();
@@ -39,7 +39,7 @@ export function AdBanner(): ReactElement | null {
           <AppText variant="caption">{t('premium.ads.body')}</AppText>
         </View>
       </Touchable>
-      {watchVideo && (
+      {offersVideo && watchVideo && (
         <Touchable onPress={watchVideo} style={styles.offer}>
           <AppText variant="label" color="primary">
             {t('premium.rewarded.offer')}

@@ -1,6 +1,8 @@
+import * as Linking from 'expo-linking';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
+import FileText from 'lucide-react-native/icons/file-text';
 import Info from 'lucide-react-native/icons/info';
 import LayoutList from 'lucide-react-native/icons/layout-list';
 import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
@@ -9,6 +11,7 @@ import Shield from 'lucide-react-native/icons/shield';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
 import { Banner } from '../../components/Banner';
@@ -25,6 +28,9 @@ import { useEntitlement, useIsPremium } from './entitlement';
 import { PlanPicker } from './PlanPicker';
 import { useStoreEntitlement } from './subscription';
 import { usePurchase } from './usePurchase';
+
+// App Review requires this link beside a subscription offer.
+const APPLE_TERMS_URL = 'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/';
 
 const BENEFITS = [
   { name: 'noAds', icon: MegaphoneOff },
@@ -94,7 +100,14 @@ export function PremiumScreen(): ReactElement {
           onPress={isPremium ? purchase.manageSubscription : purchase.restorePurchase}
         />
         <Footnote text={t('premium.terms')} />
-        <Card>
+        <Card isDivided>
+          {Platform.OS === 'ios' && (
+            <ListRow
+              icon={FileText}
+              title={t('premium.termsOfUse')}
+              onPress={() => void Linking.openURL(APPLE_TERMS_URL)}
+            />
+          )}
           <ListRow
             icon={Shield}
             title={t('settings.privacy.title')}

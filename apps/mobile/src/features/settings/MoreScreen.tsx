@@ -99,7 +99,7 @@ export function MoreScreen(): ReactElement {
             />
           </Selectable>
         </Card>
-        <AdBanner />
+        <AdBanner offersVideo={false} />
         <Footnote text={t('settings.credit')} />
       </ScrollContent>
     </Screen>

@@ -38,7 +38,8 @@ export const premium: typeof source = {
   restore: 'Restore purchase',
   manage: 'Manage subscription',
   terms:
-    'Your App Store or Google Play account is charged. The subscription renews automatically unless you cancel it in the store at least 24 hours before it ends.',
+    'Your store account is charged. The subscription renews automatically unless you cancel it in the store at least 24 hours before it ends.',
+  termsOfUse: 'Terms of use',
   active: 'Premium is active',
   activeUntil: 'Premium is active, paid through {{date}}',
   expired: 'Premium has expired. Your theme and Home layout are saved and return when you renew.',

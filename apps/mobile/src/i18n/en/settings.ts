@@ -63,7 +63,7 @@ export const settings: typeof source = {
     },
     payments: {
       title: 'Payments',
-      body: 'The App Store or Google Play handles subscriptions. Daohang never sees your payment details.',
+      body: 'Your app store handles subscriptions. Daohang never sees your payment details.',
     },
   },
 };

@@ -35,8 +35,8 @@ export const premium = {
   waiting: '等待商店回應…',
   restore: '回復購買',
   manage: '管理訂閱',
-  terms:
-    '費用由你的 App Store 或 Google Play 帳號支付。訂閱會自動續訂，除非在到期前至少 24 小時於商店取消。',
+  terms: '費用由你的商店帳號支付。訂閱會自動續訂，除非在到期前至少 24 小時於商店取消。',
+  termsOfUse: '使用條款',
   active: 'Premium 使用中',
   activeUntil: 'Premium 使用中，本期至 {{date}}',
   expired: 'Premium 已到期。你的配色與首頁設定都還在，續訂就會恢復。',
@@ -53,7 +53,7 @@ export const premium = {
   },
   ads: {
     label: '廣告',
-    title: '長途也不怕坐過站',
+    title: '長途旅程也一路倒數',
     body: 'Premium 讓鎖定畫面倒數陪你 8 小時。',
   },
   rewarded: {

@@ -61,7 +61,7 @@ export const settings = {
     },
     payments: {
       title: '付款',
-      body: '訂閱由 App Store 或 Google Play 處理，島航不會取得你的付款資料。',
+      body: '訂閱由應用程式商店處理，島航不會取得你的付款資料。',
     },
   },
 };
