@@ -11,6 +11,7 @@ export const widgets: typeof source = {
   noDepartures: 'No later departures loaded. Tap for the latest times.',
   updated: 'Updated {{date}} {{time}}',
   notUpdated: 'Not updated yet',
+  notServed: 'No longer served',
   bus: 'Bus',
   status: {
     scheduled: 'Scheduled',

@@ -8,6 +8,7 @@ export const widgets = {
   noDepartures: '沒有後續班次資料，點一下查看最新時刻。',
   updated: '{{date}} {{time}} 更新',
   notUpdated: '尚未更新',
+  notServed: '已停止服務',
   bus: '公車',
   status: {
     scheduled: '表定',
