@@ -126,7 +126,8 @@ export function buildEmptyBoard(t: TFunction, favorite: DepartureFavorite): Widg
   return {
     ...heading,
     id: favorite.id,
-    url: Linking.createURL(getFavoritePath(favorite)),
+    // `createURL` would encode the path a second time.
+    url: Linking.createURL('') + getFavoritePath(favorite),
     badgeTextColorHex: getTextColorOn(heading.badgeColorHex),
     updatedText: t('widgets.notUpdated'),
     departures: [],
