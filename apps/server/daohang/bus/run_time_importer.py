@@ -17,6 +17,8 @@ from daohang.timetable.models import PatternRow, RunTimesRow
 
 SOURCE_ID = "bus-run-times"
 BATCH_ROUTE_COUNT = 600
+# Failed routes are left for the next import. This many in a row mean that the source is down.
+MAX_CONSECUTIVE_FAILURE_COUNT = 3
 
 PendingRoutes = dict[tuple[City, str], list[PatternRow]]
 
@@ -27,18 +29,23 @@ async def load_run_times(context: ImportContext) -> SourceData | None:
     if not pending_routes:
         return None
     finished_count = 0
+    errors: list[UpstreamError] = []
     for (city, route_id), patterns in list(pending_routes.items())[:BATCH_ROUTE_COUNT]:
         try:
             travel_times = await download_travel_times(context, city, route_id)
-        except UpstreamError:
-            if finished_count == 0:
-                raise
-            break
+        except UpstreamError as error:
+            errors.append(error)
+            if len(errors) == MAX_CONSECUTIVE_FAILURE_COUNT:
+                break
+            continue
+        errors.clear()
         rows += [
             RunTimesRow(pattern_id=item.id, run_times_sec=average_run_times(item, travel_times))
             for item in patterns
         ]
         finished_count += 1
+    if finished_count == 0:
+        raise errors[-1]
     context.remarks["routes left for the next import"] = len(pending_routes) - finished_count
     return SourceData(rows)
 
@@ -50,7 +57,7 @@ async def download_travel_times(
     try:
         return await context.download_rows(path, RouteTravelTimePayload)
     except UpstreamError as error:
-        # A route that the source rejects must not block the routes after it.
+        # A route that the source rejects is not requested again.
         if error.status_code in (400, 404):
             return []
         raise
