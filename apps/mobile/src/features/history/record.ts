@@ -15,6 +15,8 @@ export interface HistoryPoint extends Position {
 export interface StationTime extends Named {
   stationId: string;
   colorHex: string;
+  /** The first station of a ride. */
+  isBoarding: boolean;
   /** Null on a ride without a timetable. */
   planned: string | null;
   /** Null unless a GPS fix placed the rider at the station. */
