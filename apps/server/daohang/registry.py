@@ -11,6 +11,7 @@ from daohang.nearby.domain import NEARBY_DOMAIN
 from daohang.network.domain import NETWORK_DOMAIN
 from daohang.planner.domain import PLANNER_DOMAIN
 from daohang.rail.domain import RAIL_DOMAIN
+from daohang.rides.domain import RIDES_DOMAIN
 from daohang.search.domain import SEARCH_DOMAIN
 from daohang.timetable.calendar import HOLIDAY_SOURCE
 
@@ -27,6 +28,7 @@ DOMAINS = (
     NEARBY_DOMAIN,
     SEARCH_DOMAIN,
     PLANNER_DOMAIN,
+    RIDES_DOMAIN,
 )
 SOURCES = (HOLIDAY_SOURCE, *(source for domain in DOMAINS for source in domain.sources))
 INDEX_BUILDERS = tuple(builder for domain in DOMAINS for builder in domain.index_builders)

@@ -14,6 +14,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ShortcutSync } from '../features/shortcuts/ShortcutSync';
+import { AlertBanner } from '../features/tracking/AlertBanner';
 import { useIsTwoColumn } from '../navigation/columns';
 import type { TabParamList } from '../navigation/screens';
 import { useAppTheme, type AppTheme } from '../theme/theme';
@@ -84,6 +85,7 @@ export function Navigator(): ReactElement {
           </Tabs.Screen>
         ))}
       </Tabs.Navigator>
+      <AlertBanner />
       {isReady && <KeyboardShortcuts />}
       {isReady && <ShortcutSync />}
     </NavigationContainer>

@@ -48,7 +48,7 @@ export function BoardFrame({
       header={
         <ScreenHeader title={getName(t, station)} subtitle={getOtherName(t, station)}>
           <DirectionsButton endpoint={{ id: station.stopId, nameZh, nameEn }} />
-          <PinStationButton station={station} direction={direction} />
+          <PinStationButton station={station} direction={direction} destinationId={destinationId} />
           <FavoriteButton
             target={{
               type: 'station',

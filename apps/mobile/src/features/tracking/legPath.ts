@@ -2,6 +2,7 @@
 import { along } from '@turf/along';
 import { nearestPointOnLine } from '@turf/nearest-point-on-line';
 
+import { toPosition } from '../../geo/camera';
 import { measureDistanceM } from '../../geo/distance';
 import type { Position } from '../../services/location';
 import { measurePathM } from '../history/record';
@@ -15,10 +16,6 @@ const MAX_DETOUR_M = 500;
 export interface LegLocation {
   stopIndex: number;
   fraction: number;
-}
-
-export function toPosition([lon = 0, lat = 0]: number[]): Position {
-  return { lat, lon };
 }
 
 export function toCoordinate({ lat, lon }: Position): number[] {

@@ -183,7 +183,9 @@ export function applyRideStatus(
   // A feed that goes silent does not make a late train punctual.
   const delayMs = status.delayMs ?? previousDelayMs;
   const movesRider =
-    legIndex === progress.legIndex && delayMs !== previousDelayMs && !isRideMeasured(progress, nowMs);
+    legIndex === progress.legIndex &&
+    delayMs !== previousDelayMs &&
+    !isRideMeasured(progress, nowMs);
   return {
     ...progress,
     offsetMs: movesRider ? (delayMs ?? 0) : progress.offsetMs,

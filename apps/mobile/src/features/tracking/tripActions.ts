@@ -30,6 +30,7 @@ export function startTrip(services: Services, trip: Trip): void {
   endTrip(services);
   useTripProgress.setState({ progress: createProgress(trip) });
   useActiveTrip.setState({ trip });
+  updateTrip(services);
 }
 
 /** Brings the active trip's position, points and alerts up to the current time. */
@@ -42,7 +43,11 @@ export function updateTrip(services: Services, fix?: PositionFix): void {
   const { points } = useTripPoints.getState();
   const newPoints = listEstimatedPoints(trip, state.progress, nowMs, points.at(-1));
   // The fix goes first: after a gap it can show that a leg has not ended on time.
-  const progress = applyTime(trip, fix ? applyFix(trip, state.progress, fix) : state.progress, nowMs);
+  const progress = applyTime(
+    trip,
+    fix ? applyFix(trip, state.progress, fix) : state.progress,
+    nowMs,
+  );
   // A fix long after the arrival, as on a relaunch, is not part of the trip.
   if (fix && fix.timeMs <= (progress.endedAtMs ?? Infinity)) {
     newPoints.push(...listMeasuredPoints(fix, newPoints.at(-1) ?? points.at(-1)));
