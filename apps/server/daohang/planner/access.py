@@ -23,9 +23,9 @@ from daohang.planner.streets import (
 from daohang.timetable.entities import Stop
 from daohang.timetable.enums import TransitMode
 
-# Radii are straight lines. A rider walks further to a station than to a bus stop.
-STOP_WALK_RADIUS_M = 650
-STATION_WALK_RADIUS_M = 1200
+# Radii are straight lines. A rider walks further to a station or coach stop than to a bus stop.
+STOP_WALK_RADIUS_M = 750
+HUB_WALK_RADIUS_M = 1200
 # Where the usual radii give no plan.
 EXTENDED_WALK_RADIUS_M = 2500
 # Nobody starts an engine for less.
@@ -80,18 +80,18 @@ def find_access(
         half_trip_m = measure_distance_m(query.origin, query.destination) / 2
         drive_radius_m = min(vehicle.max_radius_m, half_trip_m)
     point = project_to_metres(np.array([endpoint.lon, endpoint.lat]))
-    radius_m = max(EXTENDED_WALK_RADIUS_M if is_extended else STATION_WALK_RADIUS_M, drive_radius_m)
+    radius_m = max(EXTENDED_WALK_RADIUS_M if is_extended else HUB_WALK_RADIUS_M, drive_radius_m)
     nodes = np.array(graph.tree.query_ball_point(point, radius_m), np.int32)
     nodes = nodes[graph.mode_masks[nodes] & to_mode_mask(query.modes) != 0]
     straight_m = np.linalg.norm(graph.points[nodes] - point, axis=1)
     distances_m = add_detour_m(straight_m)
 
-    is_station = nodes < graph.station_count
-    walk_radii_m = np.where(is_station, STATION_WALK_RADIUS_M, STOP_WALK_RADIUS_M)
+    is_coach_stop = graph.mode_masks[nodes] & MODE_BITS[TransitMode.COACH] != 0
+    is_hub = (nodes < graph.station_count) | is_coach_stop
+    walk_radii_m = np.where(is_hub, HUB_WALK_RADIUS_M, STOP_WALK_RADIUS_M)
     is_walkable = straight_m <= (EXTENDED_WALK_RADIUS_M if is_extended else walk_radii_m)
-    has_parking = is_station | (graph.mode_masks[nodes] & MODE_BITS[TransitMode.COACH] != 0)
     is_in_range = (straight_m > MIN_DRIVE_RADIUS_M) & (straight_m <= drive_radius_m)
-    is_driven = is_in_range & (has_parking | is_extended)
+    is_driven = is_in_range & (is_hub | is_extended)
     durations_sec = measure_walk_sec(distances_m, query.walking_speed)
     if vehicle:
         durations_sec = np.where(is_driven, measure_drive_sec(distances_m, vehicle), durations_sec)

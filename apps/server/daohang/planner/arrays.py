@@ -88,6 +88,11 @@ def pack_schedule(stop_count: int, blocks: Sequence[Block]) -> Reversible[Schedu
     owner_blocks = np.repeat(np.arange(len(blocks), dtype=np.int32), block_lengths)
     positions = np.arange(len(block_stops), dtype=np.int32) - block_offsets[owner_blocks]
     call_order = np.argsort(block_stops, kind="stable")
+    arrival_times = flatten_matrices([block.arrival_times for block in blocks])
+    departure_times = flatten_matrices([block.departure_times for block in blocks])
+    if np.array_equal(arrival_times, departure_times):
+        # Buses have one time per stop, and one array halves their memory and cache misses.
+        departure_times = arrival_times
     forward = Schedule(
         block_offsets=block_offsets,
         block_stops=block_stops,
@@ -97,8 +102,8 @@ def pack_schedule(stop_count: int, blocks: Sequence[Block]) -> Reversible[Schedu
         trip_counts=trip_counts,
         sign=1,
         time_offsets=time_offsets[:-1],
-        arrival_times=flatten_matrices([block.arrival_times for block in blocks]),
-        departure_times=flatten_matrices([block.departure_times for block in blocks]),
+        arrival_times=arrival_times,
+        departure_times=departure_times,
         call_offsets=build_offsets(np.bincount(block_stops, minlength=stop_count)),
         call_blocks=owner_blocks[call_order],
         call_positions=positions[call_order],

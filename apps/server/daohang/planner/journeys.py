@@ -10,6 +10,7 @@ from uuid import NAMESPACE_URL, UUID, uuid5
 from daohang.clock import get_midnight
 from daohang.fares.schemas import Fare
 from daohang.planner.layers import Layer, get_operating_day
+from daohang.planner.modes import ROAD_MODES
 from daohang.planner.paths import Path
 from daohang.planner.schemas import PlanFare
 from daohang.planner.stop_graph import SAME_STOP_TRANSFER_SEC
@@ -20,6 +21,12 @@ from daohang.timetable.overlay import Overlay
 
 # A wait this long that lasts into the next operating day is a night at the station.
 OVERNIGHT_WAIT_SEC = 2 * 3600
+
+# Effort is the time that a rider would give up to be spared something.
+RIDE_EFFORT_SEC = 300
+ROAD_RIDE_EFFORT_SEC = 420
+WALK_EFFORT_SEC_PER_M = 0.4
+DRIVE_EFFORT_SEC_PER_M = 0.08
 
 PriceRides = Callable[[Sequence[tuple[StopTime, StopTime]]], list[Fare | None]]
 
@@ -35,6 +42,10 @@ class Segment(NamedTuple):
     @property
     def mode(self) -> TransitMode:
         return self.board.pattern.route.mode
+
+    @property
+    def delay_sec(self) -> int:
+        return self.depart_at - self.board.departure_at
 
 
 @dataclass(frozen=True, eq=False)
@@ -58,6 +69,15 @@ class Journey:
     @cached_property
     def walk_m(self) -> int:
         return sum(link.distance_m for link in self.links if link and link.mode == "walk")
+
+    @cached_property
+    def effort_sec(self) -> float:
+        rides_sec = sum(
+            ROAD_RIDE_EFFORT_SEC if segment.mode in ROAD_MODES else RIDE_EFFORT_SEC
+            for segment in self.segments
+        )
+        drive_m = sum(link.distance_m for link in self.links if link and link.mode != "walk")
+        return rides_sec + self.walk_m * WALK_EFFORT_SEC_PER_M + drive_m * DRIVE_EFFORT_SEC_PER_M
 
     @cached_property
     def main_run(self) -> Run | None:

@@ -29,6 +29,8 @@ from daohang.timetable.timetable import Timetable
 DAY_START_SEC = 4 * 3600
 # The round-island sightseeing trains are sold only as package tours.
 TOUR_TRAINS = {(Operator.TRA, "1"), (Operator.TRA, "2")}
+# Hop-on tour buses take only their own day pass.
+TOUR_BUS_NAME = "觀光巴士"
 
 RunBlock = tuple[Block, list[Run]]
 
@@ -47,8 +49,9 @@ def get_day_start(operating_day: date) -> int:
     return get_midnight(operating_day) + DAY_START_SEC
 
 
-def is_tour_train(trip: Trip) -> bool:
-    return (trip.pattern.route.operator, trip.train_no) in TOUR_TRAINS
+def is_tour(trip: Trip) -> bool:
+    route = trip.pattern.route
+    return (route.operator, trip.train_no) in TOUR_TRAINS or TOUR_BUS_NAME in route.name_zh
 
 
 def list_day_runs(timetable: Timetable, pattern: Pattern, operating_day: date) -> list[Run]:
@@ -62,7 +65,7 @@ def list_day_runs(timetable: Timetable, pattern: Pattern, operating_day: date) -
             runs += [
                 Run(trip, service_date)
                 for trip in timetable.list_active_trips(pattern, service_date)
-                if is_moving[trip.index] and not is_tour_train(trip)
+                if is_moving[trip.index] and not is_tour(trip)
             ]
     return runs
 

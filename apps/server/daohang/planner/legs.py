@@ -1,11 +1,12 @@
 """Response records for a journey, its rides and its street legs."""
 
 import math
+from functools import lru_cache
 from typing import Any
 
 from daohang.clock import to_datetime
 from daohang.fares.schemas import Fare
-from daohang.geometry import round_coordinates, simplify_coordinates
+from daohang.geometry import Polyline, round_coordinates, simplify_coordinates
 from daohang.planner.journeys import Journey, Segment
 from daohang.planner.query import Endpoint, PlanQuery
 from daohang.planner.schemas import HeadwayRange, Leg, LegRide, LegStop, PlanLabel, TripPlan
@@ -16,12 +17,14 @@ from daohang.timetable.overlay import Overlay
 from daohang.timetable.schemas import describe_route, describe_stop
 
 GEOMETRY_TOLERANCE_M = 25
+# The options of one search mostly ride the same sections.
+GEOMETRY_CACHE_SIZE = 128
 
 
 def build_plan(
     query: PlanQuery, overlay: Overlay, journey: Journey, labels: list[PlanLabel]
 ) -> TripPlan:
-    delay_sec = overlay.get_delay_sec(journey.segments[0].board.run) if journey.segments else 0
+    delay_sec = journey.segments[0].delay_sec if journey.segments else 0
     return TripPlan(
         id=journey.id,
         origin=LatLon(lat=query.origin.lat, lon=query.origin.lon),
@@ -55,9 +58,8 @@ def list_legs(query: PlanQuery, overlay: Overlay, journey: Journey) -> list[Leg]
 def build_ride_leg(segment: Segment, fare: Fare | None, overlay: Overlay, ready_at: int) -> Leg:
     """Describe `segment` for a rider who is on the platform at `ready_at`."""
     board, alight = segment.board, segment.alight
-    pattern, delay_sec = board.pattern, segment.depart_at - board.departure_at
+    pattern, delay_sec = board.pattern, segment.delay_sec
     start_m, end_m = pattern.distances_m[board.stop_index], pattern.distances_m[alight.stop_index]
-    coordinates = pattern.shape.slice_coordinates(start_m, end_m)
     return Leg(
         mode=segment.mode.value,
         from_id=board.stop.id,
@@ -70,7 +72,7 @@ def build_ride_leg(segment: Segment, fare: Fare | None, overlay: Overlay, ready_
             describe_leg_stop(call.stop, call.arrival_at + delay_sec, call.departure_at + delay_sec)
             for call in board.run.list_stop_times()[board.stop_index : alight.stop_index + 1]
         ],
-        geometry=round_coordinates(simplify_coordinates(coordinates, GEOMETRY_TOLERANCE_M)),
+        geometry=trace_geometry(pattern.shape, start_m, end_m),
         ride=LegRide(
             **list_ride_fields(board, overlay),
             pattern_id=pattern.id,
@@ -79,6 +81,12 @@ def build_ride_leg(segment: Segment, fare: Fare | None, overlay: Overlay, ready_
         ),
         fare=fare,
     )
+
+
+@lru_cache(GEOMETRY_CACHE_SIZE)
+def trace_geometry(shape: Polyline, start_m: float, end_m: float) -> list[list[float]]:
+    coordinates = shape.slice_coordinates(start_m, end_m)
+    return round_coordinates(simplify_coordinates(coordinates, GEOMETRY_TOLERANCE_M))
 
 
 def list_ride_fields(board: StopTime, overlay: Overlay) -> dict[str, Any]:
@@ -119,12 +127,13 @@ def build_street_leg(start: Endpoint, end: Endpoint, link: StreetLink, depart_at
 
 def describe_leg_stop(stop: Endpoint, arrive_at: int, depart_at: int) -> LegStop:
     name_zh, name_en = (stop.name_zh, stop.name_en) if isinstance(stop, Stop) else ("", "")
+    arrival = to_datetime(arrive_at)
     return LegStop(
         stop_id=stop.id,
         name_zh=name_zh,
         name_en=name_en,
         lat=stop.lat,
         lon=stop.lon,
-        arrive_at=to_datetime(arrive_at),
-        depart_at=to_datetime(depart_at),
+        arrive_at=arrival,
+        depart_at=arrival if depart_at == arrive_at else to_datetime(depart_at),
     )

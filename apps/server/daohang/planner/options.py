@@ -1,19 +1,14 @@
 """Chooses and labels the few journeys that a rider would compare."""
 
-from collections.abc import Callable, Iterable
+from collections.abc import Callable, Collection
 from typing import NamedTuple
 
 from daohang.planner.journeys import Journey
-from daohang.planner.modes import ROAD_MODES
 from daohang.planner.schemas import PlanLabel
+from daohang.timetable.entities import Run
 
 MAX_OPTION_COUNT = 5
 
-# Effort is the time that a rider would give up to be spared something.
-RIDE_EFFORT_SEC = 300
-ROAD_RIDE_EFFORT_SEC = 420
-WALK_EFFORT_SEC_PER_M = 0.4
-DRIVE_EFFORT_SEC_PER_M = 0.08
 # How much of a rival's lead at one end of the trip offsets a journey's lead at the other.
 LEAD_OFFSET_FACTOR = 0.25
 
@@ -36,25 +31,18 @@ def get_whole_fare(journey: Journey) -> int | None:
 
 MAX_DURATION_FACTOR = 3
 DURATION_MARGIN_SEC = 900
+MIN_LEAD_SEC = 60
+MIN_WALK_SAVING_M = 300
 CRITERIA = (
     Criterion("fewestTransfers", lambda journey: max(journey.ride_count, 1), 1, 1.5),
     Criterion("cheapest", get_whole_fare, 15, MAX_DURATION_FACTOR),
-    Criterion("leastWalking", lambda journey: journey.walk_m, 300, 1.25),
+    Criterion("leastWalking", lambda journey: journey.walk_m, MIN_WALK_SAVING_M, 1.25),
 )
 MIN_SAVING_RATIO = 0.15
 
 
-def measure_effort_sec(journey: Journey) -> float:
-    rides_sec = sum(
-        ROAD_RIDE_EFFORT_SEC if segment.mode in ROAD_MODES else RIDE_EFFORT_SEC
-        for segment in journey.segments
-    )
-    drive_m = sum(link.distance_m for link in journey.links if link and link.mode != "walk")
-    return rides_sec + journey.walk_m * WALK_EFFORT_SEC_PER_M + drive_m * DRIVE_EFFORT_SEC_PER_M
-
-
 def measure_cost_sec(journey: Journey) -> float:
-    return journey.duration_sec + measure_effort_sec(journey)
+    return journey.duration_sec + journey.effort_sec
 
 
 def measure_lead_sec(journey: Journey, other: Journey) -> int:
@@ -63,33 +51,33 @@ def measure_lead_sec(journey: Journey, other: Journey) -> int:
     return departure_lead_sec + max(other.arrive_at - journey.arrive_at, 0)
 
 
-def drop_dominated(journeys: Iterable[Journey]) -> list[Journey]:
-    """Keep each journey whose lead over every other is worth its extra effort."""
-    efforts_sec = {journey: measure_effort_sec(journey) for journey in journeys}
+def is_dominated(journey: Journey, other: Journey) -> bool:
+    """Test whether the lead of `journey` over `other` is not worth its extra effort."""
+    offset_sec = LEAD_OFFSET_FACTOR * measure_lead_sec(other, journey)
+    return measure_lead_sec(journey, other) - offset_sec < journey.effort_sec - other.effort_sec
 
-    def is_dominated(journey: Journey, other: Journey) -> bool:
-        offset_sec = LEAD_OFFSET_FACTOR * measure_lead_sec(other, journey)
-        extra_effort_sec = efforts_sec[journey] - efforts_sec[other]
-        return measure_lead_sec(journey, other) - offset_sec < extra_effort_sec
 
-    return [
-        journey
-        for journey in efforts_sec
-        if not any(is_dominated(journey, other) for other in efforts_sec)
-    ]
+def drop_dominated(journeys: list[Journey], rivals: Collection[Journey]) -> list[Journey]:
+    return [item for item in journeys if not any(is_dominated(item, rival) for rival in rivals)]
 
 
 def list_regular_options(journeys: list[Journey]) -> list[Journey]:
     """Return the journeys that earn a place by their times: one for each main run."""
-    options: dict[object, Journey] = {}
-    for journey in sorted(drop_dominated(journeys), key=measure_cost_sec):
-        if all(has_distinct_times(journey, option) for option in options.values()):
-            options.setdefault(journey.main_run, journey)
+    options: dict[Run | None, Journey] = {}
+    for journey in sorted(drop_dominated(journeys, journeys), key=lambda item: item.duration_sec):
+        if not any(is_no_better(journey, option) for option in options.values()):
+            rival = options.get(journey.main_run, journey)
+            options[journey.main_run] = min(rival, journey, key=measure_cost_sec)
     return list(options.values())
 
 
-def has_distinct_times(journey: Journey, other: Journey) -> bool:
-    return (journey.depart_at, journey.arrive_at) != (other.depart_at, other.arrive_at)
+def is_no_better(journey: Journey, other: Journey) -> bool:
+    """Compare what a list of options shows, whatever the modes."""
+    return (
+        measure_lead_sec(journey, other) < MIN_LEAD_SEC
+        and journey.ride_count >= other.ride_count
+        and journey.walk_m > other.walk_m - MIN_WALK_SAVING_M
+    )
 
 
 def is_pointless_transfer(journey: Journey, journeys: list[Journey]) -> bool:
@@ -97,6 +85,12 @@ def is_pointless_transfer(journey: Journey, journeys: list[Journey]) -> bool:
     return journey.ride_count > 1 and any(
         other.ride_count == 1 and measure_lead_sec(journey, other) == 0 for other in journeys
     )
+
+
+def is_padded(journey: Journey, options: list[Journey]) -> bool:
+    """Test whether `journey` is one of `options` with a further ride at either end."""
+    runs = {segment.board.run for segment in journey.segments}
+    return any({segment.board.run for segment in option.segments} < runs for option in options)
 
 
 def select_options(journeys: list[Journey], is_backward: bool) -> list[Journey]:
@@ -112,7 +106,9 @@ def select_options(journeys: list[Journey], is_backward: bool) -> list[Journey]:
     fastest = find_fastest(options, is_backward)
     # An alternative must not be far behind the page, or the next page would skip options.
     last_rank = max(map(rank, options)) + fastest.duration_sec // 2
-    candidates = [item for item in candidates if rank(item) <= last_rank]
+    candidates = [
+        item for item in candidates if rank(item) <= last_rank and not is_padded(item, options)
+    ]
     kept_options = {fastest}
     for criterion in CRITERIA:
         best = find_best(criterion, candidates, fastest)

@@ -3,8 +3,10 @@
 from collections.abc import Sequence
 from typing import NamedTuple
 
+import numpy as np
+
 from daohang.planner.arrays import Reversible, Schedule, Transfers, pack_schedule
-from daohang.planner.raptor import UNREACHED, Terminal, search_earliest_arrivals
+from daohang.planner.raptor import NONE, UNREACHED, Labels, Terminal, create_labels, run_rounds
 from daohang.planner.tracing import list_ride_tables
 
 MAX_RIDE_COUNT = 6
@@ -60,23 +62,39 @@ class PathFinder:
         self._origin, self._destination, self._mode_mask = origin, destination, mode_mask
 
     def find_earliest_paths(
-        self, start_time: int, end_time: int = NO_TIME_LIMIT, max_ride_count: int = MAX_RIDE_COUNT
+        self, start_time: int, max_ride_count: int = MAX_RIDE_COUNT
     ) -> list[Path]:
         """Return the earliest arrival for each ride count that improves it, fewest rides first."""
-        return self._search(self._forward, start_time, end_time, max_ride_count)
+        labels = create_labels(self._origin, start_time, NO_TIME_LIMIT, max_ride_count)
+        return self._search(self._forward, labels)
 
-    def find_latest_paths(
-        self, end_time: int, start_time: int = -NO_TIME_LIMIT, max_ride_count: int = MAX_RIDE_COUNT
+    def find_tight_paths(
+        self,
+        sign: int,
+        start_time: int,
+        end_time: int = NO_TIME_LIMIT,
+        max_ride_count: int = MAX_RIDE_COUNT,
     ) -> list[Path]:
-        """Return the latest departure for each ride count that improves it, fewest rides first."""
-        return self._search(self._backward, -end_time, -start_time, max_ride_count)
+        """Return the earliest arrivals, each with the latest departure that achieves it.
 
-    def _search(
-        self, direction: Direction, start_time: int, end_time: int, max_ride_count: int
-    ) -> list[Path]:
-        labels = search_earliest_arrivals(
-            *direction, start_time, end_time + 1, self._mode_mask, max_ride_count
-        )
+        With a `sign` of -1, time runs backward from the destination and both times are negated.
+        """
+        outward, homeward = (self._forward, self._backward)[::sign]
+        labels = create_labels(outward.source, start_time, end_time, max_ride_count)
+        self._run_rounds(outward, labels)
+        paths = []
+        for ride_count in np.flatnonzero(labels.target_stops != NONE).tolist():
+            far_time = labels.target_times.item(ride_count)
+            home_labels = create_labels(homeward.source, -far_time, -start_time, ride_count, labels)
+            paths.append(self._search(homeward, home_labels)[-1])
+        return paths
+
+    def _run_rounds(self, direction: Direction, labels: Labels) -> None:
+        schedules, transfers, _, target = direction
+        run_rounds(schedules, transfers, target, self._mode_mask, labels)
+
+    def _search(self, direction: Direction, labels: Labels) -> list[Path]:
+        self._run_rounds(direction, labels)
         tables = list_ride_tables(direction.schedules, direction.transfers, labels)
         sign = direction.schedules[0].sign
         return [self._build_path(table.tolist()[::sign]) for table in tables]

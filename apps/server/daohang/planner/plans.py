@@ -24,13 +24,16 @@ MAX_DIRECT_WALK_M = 2000
 LAST_ARRIVAL_MARGIN_SEC = 8 * 3600
 
 
-def find_plans(network: PlannerNetwork, overlay: Overlay, query: PlanQuery) -> PlanResults:
-    options, empty_reason = find_options(network, overlay, query)
-    options.sort(key=lambda option: (option.depart_at, option.arrive_at))
-    labels = label_options(options, is_backward=query.time_mode == "arriveBy")
+def describe_options(
+    query: PlanQuery, overlay: Overlay, options: list[Journey], empty_reason: EmptyReason | None
+) -> PlanResults:
+    options = sorted(options, key=lambda option: (option.depart_at, option.arrive_at))
+    # The last trips are a sequence, not rivals.
+    rivals = [] if query.time_mode == "lastTrip" and not empty_reason else options
+    labels = label_options(rivals, is_backward=query.time_mode == "arriveBy")
     return PlanResults(
         **dict(overlay.describe_source()),
-        plans=[build_plan(query, overlay, option, labels[option]) for option in options],
+        plans=[build_plan(query, overlay, option, labels.get(option, [])) for option in options],
         empty_reason=empty_reason,
     )
 

@@ -31,9 +31,9 @@ class Labels(NamedTuple):
     """Arrays with two axes are indexed by round and stop, and set only where a round improved."""
 
     ready_times: Integers
-    ready_rounds: Integers
+    ready_rounds: NDArray[np.int8]
     alight_times: Integers
-    alight_rounds: Integers
+    alight_rounds: NDArray[np.int8]
     # The schedule, block, trip, boarding position and alighting position of `alight_times`.
     rides: Integers
     # The stop whose `alight_times` set `ready_times`.
@@ -43,20 +43,50 @@ class Labels(NamedTuple):
     target_stops: Integers
 
 
+def create_labels(
+    source: Terminal,
+    start_time: int,
+    end_time: int,
+    max_ride_count: int,
+    opposite: Labels | None = None,
+) -> Labels:
+    """Start a search for arrivals until `end_time`.
+
+    `opposite` is a finished search in the other direction of time. A stop is then of use only
+    from when that search reached it, which leaves this one little to explore.
+    """
+    round_count, stop_count = max_ride_count + 1, len(source.link_sec)
+    if opposite:
+        ready_times, alight_times = 1 - opposite.alight_times, 1 - opposite.ready_times
+    else:
+        ready_times, alight_times = np.full((2, stop_count), UNREACHED, np.int32)
+    ready_rounds, alight_rounds = np.full((2, stop_count), NONE, np.int8)
+    source_stops = np.flatnonzero(source.link_sec < UNREACHED)
+    ready_times[source_stops] = start_time + source.link_sec[source_stops]
+    ready_rounds[source_stops] = 0
+    return Labels(
+        ready_times=ready_times,
+        ready_rounds=ready_rounds,
+        alight_times=alight_times,
+        alight_rounds=alight_rounds,
+        rides=np.empty((round_count, stop_count, 5), np.int32),
+        transfer_origins=np.empty((round_count, stop_count), np.int32),
+        target_times=np.full(round_count, end_time + 1, np.int32),
+        target_stops=np.full(round_count, NONE, np.int32),
+    )
+
+
 @njit(cache=True, nogil=True)
-def search_earliest_arrivals(
+def run_rounds(
     schedules: tuple[Schedule, ...],
     transfers: Transfers,
-    source: Terminal,
     target: Terminal,
-    start_time: int,
-    time_limit: int,
     mode_mask: int,
-    max_ride_count: int,
-) -> Labels:
-    """Search for arrivals before `time_limit` on the blocks that match `mode_mask`."""
-    labels = create_labels(source, start_time, time_limit, max_ride_count + 1)
-    for round_index in range(1, max_ride_count + 1):
+    labels: Labels,
+) -> None:
+    """Complete `labels` from the blocks that match `mode_mask`."""
+    last_round = len(labels.target_times) - 1
+    for round_index in range(1, last_round + 1):
         labels.target_times[round_index] = labels.target_times[round_index - 1]
         marked_stops = np.flatnonzero(labels.ready_rounds == round_index - 1)
         if len(marked_stops) == 0:
@@ -65,28 +95,8 @@ def search_earliest_arrivals(
             if len(schedule.trip_counts) > 0:
                 spans = find_marked_spans(schedule, marked_stops, mode_mask)
                 scan_blocks(schedule, schedule_index, spans, target, labels, round_index)
-        if round_index < max_ride_count:
+        if round_index < last_round:
             relax_transfers(transfers, target, labels, round_index)
-    return labels
-
-
-@njit(cache=True, nogil=True)
-def create_labels(source: Terminal, start_time: int, time_limit: int, round_count: int) -> Labels:
-    stop_count = len(source.link_sec)
-    labels = Labels(
-        np.full(stop_count, UNREACHED, np.int32),
-        np.full(stop_count, NONE, np.int32),
-        np.full(stop_count, UNREACHED, np.int32),
-        np.full(stop_count, NONE, np.int32),
-        np.empty((round_count, stop_count, 5), np.int32),
-        np.empty((round_count, stop_count), np.int32),
-        np.full(round_count, time_limit, np.int32),
-        np.full(round_count, NONE, np.int32),
-    )
-    for stop in np.flatnonzero(source.link_sec < UNREACHED):
-        labels.ready_times[stop] = start_time + source.link_sec[stop]
-        labels.ready_rounds[stop] = 0
-    return labels
 
 
 @njit(cache=True, nogil=True)
@@ -116,45 +126,43 @@ def scan_blocks(
     round_index: int,
 ) -> None:
     """Ride each marked block on the earliest trip that can be caught, improving its stops."""
-    sign, best_time = schedule.sign, labels.target_times[round_index]
+    # Read from a tuple inside the loop, an array would have its reference count changed each time.
+    stops, can_board, can_alight = schedule.block_stops, schedule.can_board, schedule.can_alight
+    arrival_times, departure_times = schedule.arrival_times, schedule.departure_times
+    ready_times, ready_rounds = labels.ready_times, labels.ready_rounds
+    alight_times, alight_rounds = labels.alight_times, labels.alight_rounds
+    link_sec, lower_bounds_sec = target
+    rides, sign = labels.rides[round_index], schedule.sign
+    best_time, best_stop = labels.target_times[round_index], labels.target_stops[round_index]
     for block in np.flatnonzero(spans[:, 1] != NONE):
-        block_offset, trip_count = schedule.block_offsets[block], schedule.trip_counts[block]
-        stop_count = schedule.block_offsets[block + 1] - block_offset
-        trip_stride = sign * stop_count
-        trip, board_position = trip_count, NONE
+        offset, trip_count = schedule.block_offsets[block], schedule.trip_counts[block]
+        stop_count = schedule.block_offsets[block + 1] - offset
+        time_offset, trip_stride = schedule.time_offsets[block], sign * stop_count
+        trip, board_position = int(trip_count), NONE
         for position in range(spans[block, 0], stop_count):
-            stop = schedule.block_stops[block_offset + position]
-            time_index = schedule.time_offsets[block] + sign * position
+            stop, time_index = stops[offset + position], time_offset + sign * position
             time = UNREACHED
             if trip < trip_count:
-                time = sign * schedule.arrival_times[time_index + trip * trip_stride]
-            if time + target.lower_bounds_sec[stop] >= best_time:
+                time = sign * arrival_times[time_index + trip * trip_stride]
+            if time + lower_bounds_sec[stop] >= best_time:
                 if position > spans[block, 1]:
                     break
-            elif time < labels.alight_times[stop] and schedule.can_alight[block_offset + position]:
-                labels.alight_times[stop], labels.alight_rounds[stop] = time, round_index
-                ride = labels.rides[round_index, stop]
-                ride[0], ride[1], ride[2] = schedule_index, block, trip
-                ride[3], ride[4] = board_position, position
-                if time + target.link_sec[stop] < best_time:
-                    best_time = time + target.link_sec[stop]
-                    labels.target_stops[round_index] = stop
-            is_marked = labels.ready_rounds[stop] == round_index - 1
-            if is_marked and schedule.can_board[block_offset + position]:
+            elif time < alight_times[stop] and can_alight[offset + position]:
+                alight_times[stop], alight_rounds[stop] = time, round_index
+                rides[stop, 0], rides[stop, 1], rides[stop, 2] = schedule_index, block, trip
+                rides[stop, 3], rides[stop, 4] = board_position, position
+                if time + link_sec[stop] < best_time:
+                    best_time, best_stop = time + link_sec[stop], stop
+            if ready_rounds[stop] == round_index - 1 and can_board[offset + position]:
                 earlier_trip = find_earliest_trip(
-                    schedule.departure_times,
-                    sign,
-                    time_index,
-                    trip_stride,
-                    trip,
-                    labels.ready_times[stop],
+                    departure_times, sign, time_index, trip_stride, trip, ready_times[stop]
                 )
                 if earlier_trip < trip:
                     trip, board_position = earlier_trip, position
-    labels.target_times[round_index] = best_time
+    labels.target_times[round_index], labels.target_stops[round_index] = best_time, best_stop
 
 
-@njit(cache=True, nogil=True)
+@njit(inline="always")
 def find_earliest_trip(
     times: Integers, sign: int, time_index: int, trip_stride: int, trip: int, ready_time: int
 ) -> int:

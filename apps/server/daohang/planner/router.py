@@ -1,21 +1,24 @@
 import math
 from datetime import date
+from functools import partial
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
 
+from daohang.bus.boarding import find_live_departure
 from daohang.clock import to_date
 from daohang.context import Context
 from daohang.errors import InvalidParameterError
 from daohang.planner.indexes import build_planner_network, create_search_pool
+from daohang.planner.live_buses import apply_bus_delays, load_bus_delays
 from daohang.planner.parameters import (
     check_distinct_endpoints,
     parse_endpoint,
     parse_modes,
     parse_station,
 )
-from daohang.planner.plans import find_plans
+from daohang.planner.plans import describe_options, find_options
 from daohang.planner.query import PlanQuery
 from daohang.planner.schemas import PlanResults, StationPairResults, StreetMode, WalkingSpeed
 from daohang.planner.station_pairs import find_station_pairs
@@ -65,7 +68,10 @@ async def get_plans(
     overlay = await get_overlay(context, Operator.TRA)
     network = context.dataset.get_index(build_planner_network)
     pool = context.dataset.get_index(create_search_pool)
-    return await pool.run_search(lambda: find_plans(network, overlay, query))
+    options, empty_reason = await pool.run_search(partial(find_options, network, overlay, query))
+    delays_min = await load_bus_delays(options, partial(find_live_departure, context))
+    options, overlay = apply_bus_delays(query, overlay, options, delays_min)
+    return await pool.run_search(partial(describe_options, query, overlay, options, empty_reason))
 
 
 @router.get("/station-pairs")
@@ -85,5 +91,5 @@ async def get_station_pairs(
     network = context.dataset.get_index(build_planner_network)
     pool = context.dataset.get_index(create_search_pool)
     return await pool.run_search(
-        lambda: find_station_pairs(network, overlay, start, end, travel_date)
+        partial(find_station_pairs, network, overlay, start, end, travel_date)
     )

@@ -13,15 +13,17 @@ from daohang.planner.options import (
     DURATION_MARGIN_SEC,
     MAX_DURATION_FACTOR,
     MAX_OPTION_COUNT,
+    drop_dominated,
     list_regular_options,
 )
-from daohang.planner.paths import NO_TIME_LIMIT, Path, PathFinder
+from daohang.planner.paths import MAX_RIDE_COUNT, NO_TIME_LIMIT, Path, PathFinder
 from daohang.planner.schemas import WalkingSpeed
 from daohang.timetable.enums import TransitMode
 
-MAX_STEP_COUNT = 8
+MAX_STEP_COUNT = 10
 # A search for a known plan goes on for longer, because a delay may have moved it down the list.
 MAX_REOPEN_STEP_COUNT = 16
+LIKELY_INTERVAL_SEC = 3700
 LOW_WALK_MARGIN_M = 250
 LONG_WALK_M = 700
 
@@ -37,34 +39,37 @@ class Search:
     instant: int
     is_backward: bool
 
+    @property
+    def sign(self) -> int:
+        return -1 if self.is_backward else 1
+
     def iterate_steps(self, max_duration_sec: int = NO_TIME_LIMIT) -> Iterator[list[Journey]]:
-        """Yield the journeys of successive departures, or of preceding arrivals if backward.
-
-        A step finds the best far end for each ride count, then searches back from each for the
-        best near end, so that a journey has no needless wait. Times here are multiplied by `sign`.
-        """
+        """Yield the journeys of successive departures, or of preceding arrivals if backward."""
         finder = self._create_finder()
-        sign = -1 if self.is_backward else 1
-        search_out, search_back = (finder.find_earliest_paths, finder.find_latest_paths)[::sign]
-
-        def get_ends(path: Path) -> list[int]:
-            return sorted([sign * path.departure_time, sign * path.arrival_time])
-
-        time = sign * (self.instant - self.network.epoch)
+        time = self._to_search_time(self.instant)
         time_limit = min(time + max_duration_sec, NO_TIME_LIMIT)
-        tight_paths: dict[tuple[int, int], Path] = {}
-        while loose_paths := search_out(sign * time, sign * time_limit):
-            near_times, new_paths = [], []
-            for path in loose_paths:
-                near_time, far_time = get_ends(path)
-                key = (far_time, len(path.rides))
-                if key not in tight_paths:
-                    paths = search_back(sign * far_time, sign * near_time, len(path.rides))
-                    tight_paths[key] = paths[-1]
-                    new_paths.append(paths[-1])
-                near_times.append(get_ends(tight_paths[key])[0])
-            yield [self._build_journey(path) for path in new_paths]
-            time = min(near_times) + 1
+        journeys: dict[Path, Journey] = {}
+        paths = finder.find_tight_paths(self.sign, time, time_limit)
+        while paths:
+            journeys |= {path: self._build_journey(path) for path in paths if path not in journeys}
+            step_journeys = [journeys[path] for path in paths]
+            yield step_journeys
+            # Stepping past poor journeys one by one would use up the steps.
+            rivals = drop_dominated(step_journeys, journeys.values()) or step_journeys
+            time = 1 + min(map(self._get_near_time, rivals))
+            # The next journey is usually much like the last, and a search for that is cheap.
+            best = min(rivals, key=lambda journey: journey.duration_sec)
+            likely_time = self._get_near_time(best) + best.duration_sec + LIKELY_INTERVAL_SEC
+            paths = finder.find_tight_paths(
+                self.sign, time, likely_time, min(best.ride_count + 1, MAX_RIDE_COUNT)
+            ) or finder.find_tight_paths(self.sign, time, time_limit)
+
+    def _to_search_time(self, instant: int) -> int:
+        return self.sign * (instant - self.network.epoch)
+
+    def _get_near_time(self, journey: Journey) -> int:
+        """Return the time of the end at which the search starts."""
+        return self._to_search_time(journey.arrive_at if self.is_backward else journey.depart_at)
 
     def _create_finder(self) -> PathFinder:
         origin, destination = (
@@ -99,9 +104,9 @@ def collect_journeys(search: Search, is_reopening: bool) -> list[Journey]:
     journeys: list[Journey] = []
     step_count = MAX_REOPEN_STEP_COUNT if is_reopening else MAX_STEP_COUNT
     for step_journeys in islice(search.iterate_steps(), step_count):
-        journeys += step_journeys
+        journeys += [journey for journey in step_journeys if journey not in journeys]
         usable_journeys = [journey for journey in journeys if not journey.has_overnight_wait]
-        if not is_reopening and len(list_regular_options(usable_journeys)) >= MAX_OPTION_COUNT:
+        if not is_reopening and is_page_full(usable_journeys):
             break
     if not journeys:
         return []
@@ -115,6 +120,13 @@ def collect_journeys(search: Search, is_reopening: bool) -> list[Journey]:
         for step_journeys in islice(variant.iterate_steps(max_duration_sec), 1 + is_reopening):
             journeys += step_journeys
     return list({journey.id: journey for journey in reversed(journeys)}.values())
+
+
+def is_page_full(journeys: list[Journey]) -> bool:
+    return (
+        len(journeys) >= MAX_OPTION_COUNT
+        and len(list_regular_options(journeys)) >= MAX_OPTION_COUNT
+    )
 
 
 def list_variants(search: Search, options: list[Journey], is_exhaustive: bool) -> list[Search]:

@@ -9,12 +9,12 @@ import numpy as np
 
 from daohang.clock import DAY_SEC, ONE_DAY, get_midnight, to_datetime
 from daohang.metro.stations import list_station_stops
-from daohang.planner.journeys import Journey, Segment, get_stop_time, list_segments
-from daohang.planner.layers import get_day_start, is_tour_train
+from daohang.planner.journeys import RIDE_EFFORT_SEC, Journey, Segment, get_stop_time, list_segments
+from daohang.planner.layers import get_day_start, is_tour
 from daohang.planner.legs import list_ride_fields
 from daohang.planner.modes import RAIL_MODES, to_mode_mask
 from daohang.planner.network import PlannerNetwork
-from daohang.planner.options import RIDE_EFFORT_SEC, measure_lead_sec
+from daohang.planner.options import measure_lead_sec
 from daohang.planner.paths import Path, PathFinder
 from daohang.planner.schemas import PairPlan, PairRide, StationPairResults
 from daohang.timetable.entities import Pattern, Run, Stop
@@ -70,7 +70,7 @@ def list_direct_journeys(
             earliest_time = get_midnight(travel_date) - get_midnight(service_date)
             is_late_enough = pattern.departure_times[:, span[0]] >= earliest_time
             for trip in timetable.list_active_trips(pattern, service_date):
-                if is_late_enough[trip.index] and not is_tour_train(trip):
+                if is_late_enough[trip.index] and not is_tour(trip):
                     run = Run(trip, service_date)
                     board, alight = get_stop_time(run, span[0]), get_stop_time(run, span[1])
                     delay_sec = overlay.get_delay_sec(run)

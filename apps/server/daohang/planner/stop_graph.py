@@ -1,5 +1,7 @@
 """The planner's nodes and the walks between them. The kernel's stop indexes are these nodes."""
 
+from functools import lru_cache
+
 import numpy as np
 from numpy.typing import NDArray
 from scipy.sparse import coo_array
@@ -31,6 +33,7 @@ MERGE_RADIUS_M = 40
 # Between the street and the platform.
 DEFAULT_STATION_ACCESS_SEC = 120
 STATION_ACCESS_SEC_BY_OPERATOR = {Operator.THSR: 300}
+LINK_CACHE_SIZE = 4096
 
 
 class StopGraph:
@@ -57,6 +60,7 @@ class StopGraph:
             for station, interchanges in dataset.interchanges.items()
             for interchange in interchanges
         }
+        self.get_transfer_link = lru_cache(LINK_CACHE_SIZE)(self._build_transfer_link)
         pairs = self._find_road_pairs()
         self.transfers = {
             speed: pack_transfers(len(self.stops), self._list_transfer_rows(pairs, speed))
@@ -69,7 +73,7 @@ class StopGraph:
     def list_nodes(self, stops: list[Stop]) -> list[int]:
         return [self.nodes[stop] for stop in stops]
 
-    def get_transfer_link(self, start: int, end: int, speed: WalkingSpeed) -> StreetLink | None:
+    def _build_transfer_link(self, start: int, end: int, speed: WalkingSpeed) -> StreetLink | None:
         """Return the walk of a transfer between two nodes, or None within one node."""
         if start == end:
             return None

@@ -9,7 +9,7 @@ from daohang.dataset import Dataset
 from daohang.fares.schemas import Fare
 from daohang.geometry import PROJECTION_SCALE, Polyline
 from daohang.planner.network import PlannerNetwork
-from daohang.planner.plans import find_plans
+from daohang.planner.plans import describe_options, find_options
 from daohang.planner.query import PlanQuery, Point
 from daohang.timetable.loader import build_timetable
 from daohang.timetable.models import HeadwayRow, PatternRow, RouteRow, ServiceRow, StopRow, TripRow
@@ -115,7 +115,8 @@ def search_plans(network, origin, destination, time, overlay=TIMETABLE_ONLY, **o
     """An endpoint is a stop ID or a `Point`."""
     stops = network.dataset.timetable.stops
     endpoints = (stops.get(endpoint, endpoint) for endpoint in (origin, destination))
-    return find_plans(network, overlay, PlanQuery(*endpoints, parse_time(time), **options))
+    query = PlanQuery(*endpoints, parse_time(time), **options)
+    return describe_options(query, overlay, *find_options(network, overlay, query))
 
 
 def list_routes(results):

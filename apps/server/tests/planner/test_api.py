@@ -83,3 +83,28 @@ def test_pair_date_outside_the_timetable_is_rejected(api):
     response = get_pairs(api, "TRA:1000", "TRA:1210", date="2031-01-01")
 
     assert (response.status_code, response.json()["parameter"]) == (422, "date")
+
+
+def list_first_plan_fares(api, origin, destination):
+    plan = get_plans(api, origin, destination, modes="metro").json()["plans"][0]
+    return [leg["fare"] for leg in plan["legs"] if leg["ride"]]
+
+
+def test_two_lines_inside_the_gates_have_one_fare(api):
+    fares = list_first_plan_fares(api, "TRTC:BL18", "TRTC:R28")
+
+    assert [fare["isIncluded"] for fare in fares] == [False, True]
+
+
+def test_leaving_for_the_airport_mrt_adds_a_fare(api):
+    fares = list_first_plan_fares(api, "TRTC:BL18", "TYMC:A12")
+
+    assert [fare["amount"] > 0 for fare in fares] == [True, True]
+
+
+def test_bus_about_to_leave_is_live(api):
+    plans = get_plans(api, "BUS:TPE112", "BUS:TPE114", modes="bus").json()["plans"]
+
+    assert "onTime" in [
+        leg["ride"]["status"] for plan in plans for leg in plan["legs"] if leg["ride"]
+    ]

@@ -140,3 +140,9 @@ def test_total_with_an_unknown_fare_is_partial():
 
 def test_plan_without_any_known_fare_has_no_total():
     assert search_plans(build_network(ROAD, FREQUENT_BUS), "A", "B", "08:00").plans[0].fare is None
+
+
+def test_hop_on_tour_bus_is_not_planned():
+    tour = specify_trip("臺北觀光巴士紅線", "bus", ("A", "08:10"), ("B", "08:30"))
+
+    assert search_plans(build_network(ROAD, tour), "A", "B", "08:00").plans == []
