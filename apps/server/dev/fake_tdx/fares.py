@@ -14,7 +14,7 @@ from dev.fake_tdx.wire import FakeStation, Row, respond_with_wrapper
 router = APIRouter(prefix="/api")
 
 # Dollars per straight-line kilometre, by cabin class.
-THSR_RATES = {1: 5.15, 2: 8.44, 3: 4.99}
+THSR_RATES = {1: 5.145, 2: 8.42, 3: 4.99}
 
 
 @router.get("/basic/v3/Rail/TRA/ODFare")

@@ -1,3 +1,5 @@
+import pytest
+
 from tests.builders import BANQIAO, TAIPEI, TAOYUAN, build_train
 
 
@@ -33,3 +35,20 @@ def test_unknown_train_type_gets_generic_route():
 
 def test_train_with_one_stop_is_rejected():
     assert build_train("1", (TAIPEI, "08:00")) is None
+
+
+@pytest.mark.parametrize(
+    ("type_code", "note", "is_required"),
+    [
+        ("2", "", True),
+        ("3", "", False),
+        ("3", "非持本班次車票旅客", True),
+        ("11", "第9至12節為自由座車廂", False),
+    ],
+)
+def test_ticket_requirement_follows_from_type_and_note(type_code, note, is_required):
+    calls = ("1000", "08:00"), ("1210", "09:00")
+
+    train = build_train("1", *calls, TrainTypeCode=type_code, Note=note)
+
+    assert train.requires_ticket == is_required
