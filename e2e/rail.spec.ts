@@ -64,3 +64,30 @@ test("a train on the board after midnight opens yesterday's run", async ({ page,
   await expect(page).toHaveURL(new RegExp(`serviceDate=${TODAY}`));
   await expect(page.getByText(/^Qidu → Changhua.*Mon, Mar 8$/)).toBeVisible();
 });
+
+test("one board's tabs lead from TRA to the metro's live countdowns", async ({ page }) => {
+  await page.goto('/stations/TRA:1000');
+
+  await page.getByRole('tab', { name: 'Taipei Metro' }).click();
+
+  await expect(page.getByRole('button', { name: /^To Tamsui, .*live.*car 6/ })).toBeVisible();
+});
+
+test('a saved metro destination counts down on Home', async ({ page }) => {
+  await page.goto('/stations/TRTC:BL12');
+
+  await page.getByRole('button', { name: /^To Tamsui/ }).click();
+  await page.getByRole('button', { name: 'Add to favourites' }).last().click();
+  await page.getByRole('tab', { name: 'Home' }).click();
+
+  await expect(getVisibleText(page, 'R to Tamsui')).toBeVisible();
+});
+
+test('a THSR train is booked through its deep link', async ({ page }) => {
+  await page.goto('/stations/THSR:1000?destinationId=THSR:1070');
+
+  await page.getByRole('button', { name: /^THSR 0805.*Standard \$1,490/ }).click();
+  await page.getByRole('button', { name: 'Book' }).click();
+
+  await expect(page.getByText(`https://booking.example/hsr/${TODAY}/0805`)).toBeVisible();
+});

@@ -17,6 +17,7 @@ from daohang.metro.schemas import (
 from daohang.metro.service_days import DAY_BOUNDARY_TIME
 from daohang.metro.services import (
     ServiceKey,
+    filter_service_calls,
     find_headway,
     find_service_hours,
     get_service_key,
@@ -88,11 +89,7 @@ def group_next_calls(
 def describe_service(
     timetable: Timetable, key: ServiceKey, stop_calls: list[StopTime], start_at: float
 ) -> MetroService:
-    calls = [
-        call
-        for call in stop_calls
-        if not call.is_last and get_service_key(key.stop, call.pattern) == key
-    ]
+    calls = filter_service_calls(timetable, key, stop_calls)
     hours = find_service_hours(timetable, key, to_date(start_at - DAY_BOUNDARY_TIME))
     headway = find_headway(calls, hours, start_at)
     line = timetable.lines[key.route.details["line_id"]]

@@ -29,6 +29,18 @@ def get_service_key(stop: Stop, pattern: Pattern) -> ServiceKey:
     return ServiceKey(stop, pattern.route, pattern.direction, pattern.stops[-1])
 
 
+def filter_service_calls(
+    timetable: Timetable, key: ServiceKey, calls: list[StopTime]
+) -> list[StopTime]:
+    """Return the departures of the service `key` among `calls`, which are at its stop."""
+    patterns = {
+        pattern
+        for pattern, _ in timetable.list_calls(key.stop)
+        if get_service_key(key.stop, pattern) == key
+    }
+    return [call for call in calls if call.run.trip.pattern in patterns and not call.is_last]
+
+
 def list_regular_services(timetable: Timetable, stop: Stop) -> set[ServiceKey]:
     trip_counts: Counter[ServiceKey] = Counter()
     for pattern, stop_index in timetable.list_calls(stop):
@@ -48,11 +60,9 @@ def find_service_hours(
     timetable: Timetable, key: ServiceKey, service_date: date
 ) -> tuple[int, int] | None:
     """Return the instants of the first and the last train on `service_date`."""
-    calls = [
-        call
-        for call in timetable.list_day_stop_times(key.stop, service_date)
-        if not call.is_last and get_service_key(key.stop, call.pattern) == key
-    ]
+    calls = filter_service_calls(
+        timetable, key, timetable.list_day_stop_times(key.stop, service_date)
+    )
     if not calls:
         return None
     calendar = timetable.calendar

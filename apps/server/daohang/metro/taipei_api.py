@@ -78,7 +78,7 @@ def create_feed(
 def read_rows(body: bytes, time_field: str) -> list[tuple[Row, float]]:
     """Return each row with its time. The JSON precedes the SOAP envelope or is inside it."""
     text = body.decode(errors="replace")
-    match = re.search(r"\[\s*\{.*\}\s*\]", text, re.DOTALL)
+    match = re.search(r"\[.*\]", text, re.DOTALL)
     rows = decode_rows(html.unescape(match[0]).encode(), Row).rows if match else []
     timed_rows = [(row, time) for row in rows if (time := parse_time(row.get(time_field)))]
     if not timed_rows:

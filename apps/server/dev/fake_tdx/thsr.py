@@ -38,7 +38,7 @@ async def get_daily_timetable(train_date: date) -> list[Row]:
     return [
         {
             "TrainDate": train_date.isoformat(),
-            "DailyTrainInfo": {"TrainNo": train.train_no, "Direction": train.direction},
+            "DailyTrainInfo": {"TrainNo": train.train_no, "Direction": train.direction, "Note": {}},
             "StopTimes": format_stop_times(train),
         }
         for train in list_trains()
@@ -80,4 +80,4 @@ async def get_seat_statuses(now: SourceTime) -> JSONResponse:
 
 
 def pick_seat_status(train_no: str, cabin: str) -> str:
-    return "OOOLX"[pick_number(5, train_no, cabin)]
+    return "OOOLX"[pick_number(997, cabin, train_no) % 5]

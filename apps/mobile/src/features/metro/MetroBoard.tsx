@@ -1,16 +1,20 @@
+import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/client';
 import { useApiQuery } from '../../api/useApiQuery';
+import { Banner } from '../../components/Banner';
 import { Footnote } from '../../components/Footnote';
 import { QueryContent } from '../../components/QueryContent';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useAppNavigation } from '../../navigation/screens';
+import { useCurrentMinute } from '../../time/useClockValue';
 import { BoardFrame, NoTrains } from '../rail/BoardFrame';
 import { LineCard } from './LineCard';
 import {
   getLoopDirection,
+  isOutsideServiceHours,
   matchesFilter,
   type MetroService,
   type ServiceFilter,
@@ -24,6 +28,7 @@ export function MetroBoard({
 }: ServiceFilter & { stopId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const nowMs = useCurrentMinute();
   const query = useApiQuery(getMetroBoardOptions(stopId));
   const selected = query.data?.services.find((service) => matchesFilter(service, filter));
 
@@ -65,6 +70,9 @@ export function MetroBoard({
       <QueryContent query={query}>
         {(board) => (
           <ScrollContent onRefresh={query.refresh}>
+            {isOutsideServiceHours(board, nowMs) && (
+              <Banner icon={Moon} tone="primary" text={t('metro.serviceEnded')} />
+            )}
             {[...new Set(board.services.map(({ stationId }) => stationId))].map((stationId) =>
               renderLine(board, stationId),
             )}

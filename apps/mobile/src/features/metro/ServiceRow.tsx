@@ -13,7 +13,7 @@ import { joinDetails, joinPhrases } from '../../i18n/names';
 import { useAppTheme, useIsLargeText } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { formatDatedTime } from '../../time/format';
-import { formatClockTime, getMinutesBetween, toMs } from '../../time/time';
+import { formatClockTime, getMinutesBetween } from '../../time/time';
 import { useClockValue, useCurrentMinute } from '../../time/useClockValue';
 import { getExpectedTime } from '../rail/calls';
 import { CrowdingBar, describeCrowding } from './CrowdingBar';
@@ -23,6 +23,7 @@ import {
   formatServiceTitle,
   hasDepartureLeft,
   hasExactTime,
+  isInService,
   type MetroDeparture,
   type MetroService,
 } from './metroServices';
@@ -50,9 +51,13 @@ export function ServiceRow({ service, departures, isSelected, onPress }: Props):
   const note = useClockValue((nowMs) => formatNote(t, service, next, following, nowMs));
   const title = formatServiceTitle(t, service);
   const hours = formatServiceHours(t, service);
-  const laterTimes = isSelected
-    ? upcoming.map((departure) => formatDatedTime(t, getExpectedTime(departure), minuteMs))
-    : [];
+  const laterTimes = upcoming
+    .slice(1)
+    .map((departure) => formatDatedTime(t, getExpectedTime(departure), minuteMs));
+  const laterText =
+    isSelected &&
+    laterTimes.length > 0 &&
+    t('metro.laterTimes', { times: joinDetails(t, laterTimes) });
   return (
     <Touchable
       aria-selected={isSelected}
@@ -63,7 +68,7 @@ export function ServiceRow({ service, departures, isSelected, onPress }: Props):
         note,
         hours,
         next?.crowding && describeCrowding(t, next.crowding),
-        ...laterTimes,
+        laterText,
       ])}
       onPress={onPress}
       style={[styles.row, isSelected && { backgroundColor: colors.primaryContainer }]}
@@ -84,12 +89,10 @@ export function ServiceRow({ service, departures, isSelected, onPress }: Props):
         </View>
       </View>
       {next?.crowding && <CrowdingBar levels={next.crowding} />}
-      {laterTimes.length > 0 && (
-        <Row wraps gap="xs">
-          {laterTimes.map((time, index) => (
-            <LineBadge key={index} label={time} colorHex={colors.surface} />
-          ))}
-        </Row>
+      {laterText && (
+        <AppText variant="label" color="primary">
+          {laterText}
+        </AppText>
       )}
     </Touchable>
   );
@@ -114,14 +117,8 @@ function describeNext(
   nowMs: number,
 ): string {
   if (!next) {
-    const { headway, firstTrainTime, lastTrainTime } = service;
-    const isInService =
-      firstTrainTime &&
-      lastTrainTime &&
-      toMs(firstTrainTime) <= nowMs &&
-      nowMs <= toMs(lastTrainTime);
-    if (!isInService) return t('metro.notInService');
-    return headway ? formatHeadway(t, headway) : t('metro.noTimes');
+    if (!isInService(service, nowMs)) return t('metro.notInService');
+    return service.headway ? formatHeadway(t, service.headway) : t('metro.noTimes');
   }
   const minutes = Math.max(getMinutesBetween(nowMs, getExpectedTime(next)), 0);
   return joinPhrases(t, [

@@ -42,6 +42,23 @@ export function hasExactTime(departure: MetroDeparture): boolean {
   return departure.estimatedTime !== null || !departure.isApproximate;
 }
 
+export function isInService(
+  { firstTrainTime, lastTrainTime }: MetroService,
+  nowMs: number,
+): boolean {
+  if (!firstTrainTime || !lastTrainTime) return false;
+  return toMs(firstTrainTime) <= nowMs && nowMs < toMs(lastTrainTime) + MINUTE_MS;
+}
+
+/** A late last train keeps the station open until its countdown ends. */
+export function isOutsideServiceHours(board: Schemas['MetroBoard'], nowMs: number): boolean {
+  return (
+    board.services.length > 0 &&
+    !board.services.some((service) => isInService(service, nowMs)) &&
+    !board.departures.some((item) => item.estimatedTime && !hasDepartureLeft(item, nowMs))
+  );
+}
+
 export function formatServiceTitle(t: TFunction, service: MetroService): string {
   const direction = getLoopDirection(service);
   return direction

@@ -92,28 +92,20 @@ export function ThsrRow({
         </AppText>
       </Row>
       {isStacked && journey}
-      <Row wraps gap="xs">
+      <Row wraps gap="xs" style={styles.badges}>
         <LineBadge label={train} colorHex={row.route.colorHex} />
         {seats.map((seat) => (
           <StatusPill key={seat.label} {...seat} />
         ))}
       </Row>
-      <Row wraps style={styles.details}>
-        {[cars, ...fares].map(
-          (detail) =>
-            detail && (
-              <AppText key={detail} variant="caption">
-                {detail}
-              </AppText>
-            ),
-        )}
-      </Row>
+      {cars && <AppText variant="caption">{cars}</AppText>}
+      {fares.some(Boolean) && <AppText variant="caption">{joinDetails(t, fares)}</AppText>}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 6, paddingHorizontal: 14, paddingVertical: SPACING.md },
+  row: { gap: 2, paddingHorizontal: 14, paddingVertical: SPACING.md },
   time: { flexShrink: 0 },
-  details: { columnGap: SPACING.md, rowGap: 2 },
+  badges: { marginVertical: SPACING.xs },
 });

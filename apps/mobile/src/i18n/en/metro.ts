@@ -8,6 +8,8 @@ export const metro: typeof source = {
   lastTrain: 'Last {{time}}',
   isLastTrain: 'Last train',
   following: 'Then {{minutes}} min',
+  laterTimes: 'Later: {{times}}',
+  serviceEnded: 'No trains are running at this hour',
   headway: 'Every {{minutes}} min',
   nextService: 'Next train',
   notInService: 'Not in service',

@@ -33,7 +33,7 @@ export const rail: typeof source = {
     toStation: 'To {{name}}',
     arrival: 'reaches {{name}} at {{time}}',
     stoppingTypes: { local: 'All stops', express: 'Express', direct: 'Direct' },
-    seats: { available: '{{cabin}} open', limited: '{{cabin}} few', full: '{{cabin}} full' },
+    seats: { available: '{{cabin}}: seats', limited: '{{cabin}}: few', full: '{{cabin}}: full' },
     nonReservedCars: 'Non-reserved cars {{cars}}',
     seatsUnavailable: 'Seat availability is unavailable',
     seatsUpdatedAt: 'Seats as of {{time}}. Adult single fares.',

@@ -6,6 +6,8 @@ export const metro = {
   lastTrain: '末班 {{time}}',
   isLastTrain: '末班車',
   following: '下一班 {{minutes}} 分',
+  laterTimes: '接下來 {{times}}',
+  serviceEnded: '目前是非營運時間',
   headway: '每 {{minutes}} 分一班',
   nextService: '下一班車',
   notInService: '非營運時間',
