@@ -30,3 +30,31 @@ test('a failed write is reported', async () => {
 
   expect(useWriteFailures.getState().count).toBe(1);
 });
+
+test.each([
+  ['a wrong type', '{"state":{"count":"three"},"version":1}'],
+  ['a newer version', '{"state":{"count":3},"version":2}'],
+  ['no state', '[]'],
+])('a value with %s is set aside', async (name, text) => {
+  await AsyncStorage.setItem(`daohang.${name}`, text);
+  const store = createCounter(name);
+
+  await hydrateStores();
+
+  expect([store.getState().count, await AsyncStorage.getItem(`daohang.${name}.corrupt`)]).toEqual([
+    0,
+    text,
+  ]);
+});
+
+test('a value that could not be read is not overwritten', async () => {
+  const text = '{"state":{"count":3},"version":1}';
+  await AsyncStorage.setItem('daohang.locked', text);
+  const store = createCounter('locked');
+  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('SQLITE_BUSY'));
+
+  await store.persist.rehydrate();
+  await store.setState({ count: 1 });
+
+  expect(await AsyncStorage.getItem('daohang.locked')).toBe(text);
+});

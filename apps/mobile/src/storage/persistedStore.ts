@@ -28,7 +28,7 @@ export function createPersistedStore<State extends object>({
       name: `daohang.${name}`,
       version,
       migrate,
-      storage: createStorage<State>(),
+      storage: createStorage(initialState, version),
       skipHydration: true,
     }),
   );
@@ -49,22 +49,51 @@ export function resetStores(): void {
   stores.forEach(({ reset }) => reset());
 }
 
-function createStorage<State>(): PersistStorage<State> {
+/** Tests the top level: a field whose initial value is not null must keep its kind. */
+function hasSameShape(state: object, initialState: object): boolean {
+  const getKind = (value: unknown): string => (Array.isArray(value) ? 'array' : typeof value);
+  return Object.entries(state).every(([field, value]) => {
+    const initialValue: unknown = Reflect.get(initialState, field) ?? null;
+    return initialValue === null || (value !== null && getKind(value) === getKind(initialValue));
+  });
+}
+
+function createStorage<State extends object>(
+  initialState: State,
+  version: number,
+): PersistStorage<State> {
+  // After a failed read, a write would replace the stored data with the initial state.
+  let hasReadFailed = false;
+
+  function parseValue(text: string): StorageValue<State> | null {
+    try {
+      const value = JSON.parse(text) as Required<StorageValue<State>>;
+      const isCurrent = value.version === version && hasSameShape(value.state, initialState);
+      return isCurrent || value.version < version ? value : null;
+    } catch {
+      return null;
+    }
+  }
+
   return {
     async getItem(key) {
-      const text = await AsyncStorage.getItem(key);
-      try {
-        return JSON.parse(text ?? 'null') as StorageValue<State> | null;
-      } catch {
-        // The next write replaces the unreadable value, so it is kept for recovery.
-        await AsyncStorage.setItem(`${key}.corrupt`, text ?? '');
-        return null;
-      }
+      const text = await AsyncStorage.getItem(key).catch((error: unknown) => {
+        hasReadFailed = true;
+        throw error;
+      });
+      const value = text === null ? null : parseValue(text);
+      // The next write replaces an unreadable value, so it is kept for recovery.
+      if (text !== null && !value) await AsyncStorage.setItem(`${key}.corrupt`, text);
+      return value;
     },
-    setItem: (key, value) =>
-      AsyncStorage.setItem(key, JSON.stringify(value)).catch(() =>
-        useWriteFailures.setState(({ count }) => ({ count: count + 1 })),
-      ),
+    async setItem(key, value) {
+      if (hasReadFailed) return recordWriteFailure();
+      await AsyncStorage.setItem(key, JSON.stringify(value)).catch(recordWriteFailure);
+    },
     removeItem: (key) => AsyncStorage.removeItem(key),
   };
+}
+
+function recordWriteFailure(): void {
+  useWriteFailures.setState(({ count }) => ({ count: count + 1 }));
 }
