@@ -1,14 +1,12 @@
 """Every running train, located by the same rule as its train detail."""
 
 from datetime import date
-from functools import lru_cache
 from typing import NamedTuple
 
 import numpy as np
 
 from daohang.clock import to_date, to_datetime
 from daohang.dataset import Dataset
-from daohang.feed_cache.feed import Snapshot
 from daohang.geometry import round_coordinates
 from daohang.network.feeds import TramReport
 from daohang.network.runs import build_run_index
@@ -33,15 +31,6 @@ class LocatedTrain(NamedTuple):
     path: list[list[float]]
     train_no: str | None = None
     delay_min: int | None = None
-
-
-@lru_cache(maxsize=1)
-def encode_train_positions(
-    dataset: Dataset, overlay: Overlay, trams: Snapshot[list[TramReport]] | None, now: int
-) -> bytes:
-    """Return the response body, which all requests in the second `now` share."""
-    reports = trams.data if trams else []
-    return build_train_positions(dataset, overlay, reports, now).model_dump_json().encode()
 
 
 def build_train_positions(

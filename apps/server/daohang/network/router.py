@@ -2,13 +2,13 @@ import asyncio
 from datetime import date
 from typing import Annotated
 
-from fastapi import APIRouter, Path, Query, Response
+from fastapi import APIRouter, Path, Query
 
 from daohang.context import Context
 from daohang.errors import NotFoundError
 from daohang.network.feeds import TRAM_REPORT_FEED
 from daohang.network.network import build_network, simplify_for_map
-from daohang.network.positions import encode_train_positions
+from daohang.network.positions import build_train_positions
 from daohang.network.schemas import Network, TrainGeometry, TrainPositions
 from daohang.rail.live import get_overlay
 from daohang.schemas import MAX_ID_LENGTH
@@ -22,13 +22,13 @@ async def get_network(context: Context) -> Network:
     return context.dataset.get_index(build_network)
 
 
-@router.get("/train-positions", response_model=TrainPositions)
-async def get_train_positions(context: Context) -> Response:
+@router.get("/train-positions")
+async def get_train_positions(context: Context) -> TrainPositions:
     overlay, trams = await asyncio.gather(
         get_overlay(context, Operator.TRA), context.feeds.get_snapshot(TRAM_REPORT_FEED)
     )
-    body = encode_train_positions(context.dataset, overlay, trams, int(context.now))
-    return Response(body, media_type="application/json")
+    tram_reports = trams.data if trams else []
+    return build_train_positions(context.dataset, overlay, tram_reports, context.now)
 
 
 @router.get("/trains/{trainNo}/geometry")
