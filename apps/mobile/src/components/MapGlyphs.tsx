@@ -1,7 +1,7 @@
 /** How markers, labels and lines look, in both the SVG map and the tile map. */
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, Text, View } from 'react-native';
-import Svg, { Text as SvgText } from 'react-native-svg';
+import Svg, { Text as SvgText, type TextAnchor } from 'react-native-svg';
 
 import type { MapLabel, MapMarker, MapSize } from '../services/map';
 import { getContrastRatio, getTextColorOn } from '../theme/contrast';
@@ -17,6 +17,7 @@ export const MARKER_MOVE_DURATION_MS = 1000;
 const DOT_SIZE = 11;
 const TRANSFER_DOT_SIZE = 15;
 const ICON_BADGE_SIZE = 24;
+const ICON_WIDTH = 18;
 const TEXT_BADGE_HEIGHT = 20;
 const BADGE_CHARACTER_WIDTH = 6.5;
 const BADGE_LINE_HEIGHT = 11;
@@ -34,7 +35,7 @@ export function getMarkerSize({ icon, text, variant, isSelected }: MapMarker): M
   const height = icon ? ICON_BADGE_SIZE : text ? textHeight : dotSize;
   const columnCount = Math.max(0, ...rows.map((row) => row.length));
   const textWidth = text ? Math.ceil(columnCount * BADGE_CHARACTER_WIDTH) + BADGE_PADDING : 0;
-  const width = Math.max(height, textWidth + (icon && text ? ICON_BADGE_SIZE - BADGE_PADDING : 0));
+  const width = Math.max(height, textWidth + (icon && text ? ICON_WIDTH : 0));
   const growth = isSelected ? SELECTED_GROWTH : 0;
   return { width: width + growth, height: height + growth };
 }
@@ -98,17 +99,23 @@ export function MarkerGlyph({ marker }: { marker: MapMarker }): ReactElement {
   return marker.icon || marker.text ? <BadgeGlyph marker={marker} /> : <DotGlyph marker={marker} />;
 }
 
+/** The box's width is an estimate, so the text is aligned to the edge beside the marker. */
+function alignLabel({ left, width }: MapLabel): { x: number; textAnchor: TextAnchor } {
+  if (left >= 0) return { x: HALO_WIDTH / 2, textAnchor: 'start' };
+  if (left + width <= 0) return { x: width - HALO_WIDTH / 2, textAnchor: 'end' };
+  return { x: width / 2, textAnchor: 'middle' };
+}
+
 /** Text with a halo, which keeps it legible over lines and water. */
 export function LabelGlyph(props: { label: MapLabel; haloColor: string }): ReactElement {
   const { label, haloColor } = props;
   const { colors } = useAppTheme();
   const textProps = {
-    x: label.width / 2,
+    ...alignLabel(label),
     y: label.height / 2 + label.fontSize * 0.36,
     fontSize: label.fontSize,
     fontFamily: LABEL_FONT_FAMILY,
     fontWeight: '700',
-    textAnchor: 'middle',
   } as const;
   return (
     <Svg width={label.width} height={label.height}>
@@ -127,7 +134,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 1,
+    gap: 2,
     borderRadius: RADIUS.pill,
     borderWidth: 2,
   },

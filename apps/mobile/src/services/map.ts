@@ -20,6 +20,7 @@ export interface MapMarker extends Position {
   accessibilityLabel: string;
   colorHex?: string;
   icon?: LucideIcon;
+  /** A short code or count; a line break starts a second row. */
   text?: string;
   /** A name beside the marker, shown where there is room. */
   label?: string;

@@ -12,7 +12,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
-import { getName, joinPhrases, pickText } from '../../i18n/names';
+import { getName, joinDetails, joinPhrases, pickText } from '../../i18n/names';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screens';
 import type { MapMarker } from '../../services/map';
 import { useAppTheme } from '../../theme/theme';
@@ -121,7 +121,12 @@ export function MetroMapScreen({ route }: ScreenProps<'MetroMap'>): ReactElement
   const operator = METRO_OPERATORS.find((item) => item === route.params?.operator) ?? 'TRTC';
   return (
     <Screen
-      header={<ScreenHeader title={t('map.metro.title')} subtitle={t('map.metro.hint')} />}
+      header={
+        <ScreenHeader
+          title={t('map.metro.title')}
+          subtitle={joinDetails(t, [t(`common.operators.${operator}`), t('map.metro.hint')])}
+        />
+      }
       toolbar={
         <OperatorChips
           operators={METRO_OPERATORS}

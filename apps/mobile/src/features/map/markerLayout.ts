@@ -12,8 +12,7 @@ const LABEL_PADDING = 2;
 /** How far a corner label overlaps its marker's box, whose own corners are empty. */
 const CORNER_OVERLAP = 4;
 const LINE_SAMPLE_SIZE = 6;
-const NARROW_CHARACTER_EM = 0.62;
-const FIRST_WIDE_CODE_POINT = 0x2e80;
+
 /** Right, left, above, below, then the corners. */
 const LABEL_DIRECTIONS: Point[] = [
   { x: 1, y: 0 },
@@ -71,12 +70,15 @@ function placeMarkers(markers: MapMarker[], camera: MapCamera, size: MapSize): M
   ].slice(0, markerCount);
 }
 
+/** An upper estimate for the bold system fonts. Anything but ASCII counts as full width. */
+function estimateWidthEm(character: string): number {
+  if (/[ .,'()\-Ifijlrt]/.test(character)) return 0.38;
+  if (/[MWmw]|[^ -~]/.test(character)) return 1;
+  return /[A-Z]/.test(character) ? 0.74 : 0.62;
+}
+
 function estimateLabelSize(text: string, fontSize: number): MapSize {
-  const widthEm = [...text].reduce(
-    (sum, character) =>
-      sum + (character.charCodeAt(0) >= FIRST_WIDE_CODE_POINT ? 1 : NARROW_CHARACTER_EM),
-    0,
-  );
+  const widthEm = [...text].reduce((sum, character) => sum + estimateWidthEm(character), 0);
   return {
     width: Math.ceil(widthEm * fontSize) + 2 * LABEL_PADDING,
     height: Math.ceil(fontSize) + 2 * LABEL_PADDING,

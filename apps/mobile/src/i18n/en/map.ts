@@ -38,7 +38,7 @@ export const map: typeof source = {
   },
   metro: {
     title: 'Metro map',
-    hint: 'Tap a station for its next trains',
+    hint: 'Tap a station for times',
     emptyTitle: 'No map for this system yet',
     emptyBody: 'Choose another system, or try again later.',
   },
