@@ -28,7 +28,7 @@ export function buildCamera(
     limitKmh: 90,
     level: 'surface',
     heading: 0,
-    isNearFreeway: true,
+    freewayDistanceM: 0,
     ...overrides,
   };
 }

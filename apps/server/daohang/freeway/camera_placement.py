@@ -16,8 +16,7 @@ from daohang.freeway.roads import parse_freeway_number
 from daohang.geometry import project_to_metres
 
 MAX_ROAD_DISTANCE_M = 300
-# A street camera farther than this from every freeway cannot apply to a driver on one.
-NEAR_FREEWAY_DISTANCE_M = 50
+MAX_FREEWAY_DISTANCE_M = 100
 ASCENDING_HEADINGS = (90, 180)
 
 RELOCATED_REMARK = "relocated by kilometre marker"
@@ -47,12 +46,19 @@ def build_camera_rows(
         placements = list_placements(record, freeway_number, carriageways)
         remarks[RELOCATED_REMARK] += any(item.is_relocated for item in placements)
         remarks[NO_DIRECTION_REMARK] += any(item.heading is None for item in placements)
-        point = shapely.points(project_to_metres(np.array([record.lon, record.lat])))
-        nearby_lines = freeway_lines.query(point, "dwithin", NEAR_FREEWAY_DISTANCE_M)
+        distance_m = 0 if freeway_number else measure_freeway_distance_m(record, freeway_lines)
         for placement in placements:
-            row = build_row(placement, record, bool(freeway_number or nearby_lines.size))
+            row = build_row(placement, record, distance_m)
             rows[row.id] = row
     return list(rows.values())
+
+
+def measure_freeway_distance_m(record: CameraRecord, freeway_lines: shapely.STRtree) -> int:
+    point = shapely.points(project_to_metres(np.array([record.lon, record.lat])))
+    _, distances_m = freeway_lines.query_nearest(
+        point, MAX_FREEWAY_DISTANCE_M, return_distance=True
+    )
+    return round(min(map(float, distances_m), default=MAX_FREEWAY_DISTANCE_M))
 
 
 def list_placements(
@@ -91,7 +97,9 @@ def place_on_carriageway(
     return replace(camera, heading=None)
 
 
-def build_row(placement: Placement, record: CameraRecord, is_near_freeway: bool) -> SpeedCameraRow:
+def build_row(
+    placement: Placement, record: CameraRecord, freeway_distance_m: int
+) -> SpeedCameraRow:
     lat, lon = round(placement.lat, 5), round(placement.lon, 5)
     # The file has no IDs and repeats some cameras. This ID is stable and merges the repeats.
     identity = f"{lat},{lon},{placement.level},{placement.heading}"
@@ -103,5 +111,5 @@ def build_row(placement: Placement, record: CameraRecord, is_near_freeway: bool)
         limit_kmh=placement.limit_kmh,
         level=placement.level,
         heading=placement.heading,
-        is_near_freeway=is_near_freeway,
+        freeway_distance_m=freeway_distance_m,
     )

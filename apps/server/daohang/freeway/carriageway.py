@@ -11,7 +11,7 @@ import shapely
 
 from daohang.freeway.models import SegmentRow
 from daohang.freeway.roads import parse_freeway_number
-from daohang.geometry import Located, Polyline, project_to_metres
+from daohang.geometry import Coordinates, Located, Polyline, project_to_metres
 
 # The heading is that of the chord this far to each side, which smooths a jagged shape.
 HEADING_SPAN_M = 40
@@ -48,6 +48,16 @@ class Carriageway:
         if distances_m[index] > max_distance_m:
             return None
         return get_road_point(self._parts[index][1], self._lines[index].project(point))
+
+    def build_centre_line(self) -> Polyline | None:
+        """Join the shapes, which must be in driving order, dropping each overlap."""
+        pieces: list[Coordinates] = []
+        for (_, shape), line in zip(self._parts, self._lines, strict=True):
+            start_m = (
+                line.project(shapely.points(project_to_metres(pieces[-1][-1]))) if pieces else 0
+            )
+            pieces.append(shape.slice_coordinates(start_m, shape.length_m))
+        return Polyline(np.vstack(pieces)) if pieces else None
 
     def locate_marker(self, km: float) -> RoadPoint | None:
         for segment, shape in self._parts:

@@ -63,4 +63,4 @@ class SpeedCameraRow(ImportedRow, kw_only=True):
     limit_kmh: Mapped[int]
     level: Mapped[str]
     heading: Mapped[int | None]
-    is_near_freeway: Mapped[bool]
+    freeway_distance_m: Mapped[int]

@@ -6,18 +6,26 @@ from itertools import groupby
 from daohang.freeway.carriageway import Carriageway, build_carriageways, get_carriageway_key
 from daohang.freeway.models import SegmentRow
 from daohang.freeway.schemas import FreewayNetwork, FreewayRoad, FreewayShape
+from daohang.freeway.viaducts import fill_shape_gaps, list_ramps
 from daohang.geometry import round_coordinates, simplify_coordinates
-from daohang.schemas import LatLon
 
 # A viaduct can run as little as 10 m beside the road below it.
 SIMPLIFY_TOLERANCE_M = 3
-TRANSFER_RAMP_WORD = "轉接"
 
 
 def build_freeway_network(
     segments: Sequence[SegmentRow], roads: list[FreewayRoad]
 ) -> FreewayNetwork:
     """`segments` are grouped by carriageway, in driving order."""
+    carriageways = build_carriageways(segments)
+    coordinates_by_id = {item.id: item.shape.coordinates for item in segments if item.shape}
+    ramps = []
+    for key, members in groupby(segments, get_carriageway_key):
+        if key.level == "elevated":
+            viaduct = list(members)
+            surface = carriageways.get(key._replace(level="surface"), Carriageway([]))
+            ramps += list_ramps(viaduct, surface)
+            coordinates_by_id |= fill_shape_gaps(viaduct, surface)
     shapes = [
         FreewayShape(
             segment_id=segment.id,
@@ -25,26 +33,10 @@ def build_freeway_network(
             direction=segment.direction,
             level=segment.level,
             geometry=round_coordinates(
-                simplify_coordinates(segment.shape.coordinates, SIMPLIFY_TOLERANCE_M)
+                simplify_coordinates(coordinates_by_id[segment.id], SIMPLIFY_TOLERANCE_M)
             ),
         )
         for segment in segments
         if segment.shape
     ]
-    return FreewayNetwork(roads=roads, shapes=shapes, ramps=list_ramps(segments))
-
-
-def list_ramps(segments: Sequence[SegmentRow]) -> list[LatLon]:
-    """Return a viaduct's ends and transfer ramps. Its other interchanges lead only to streets."""
-    carriageways = build_carriageways(segments)
-    ramps = []
-    for key, members in groupby(segments, get_carriageway_key):
-        if key.level != "elevated":
-            continue
-        viaduct = list(members)
-        markers_km = [viaduct[0].start_km, viaduct[-1].end_km]
-        markers_km += [item.start_km for item in viaduct if TRANSFER_RAMP_WORD in item.start_name]
-        surface = carriageways.get(key._replace(level="surface"), Carriageway([]))
-        points = [point for km in markers_km if (point := surface.locate_marker(km))]
-        ramps += [LatLon(lat=round(point.lat, 5), lon=round(point.lon, 5)) for point in points]
-    return ramps
+    return FreewayNetwork(roads=roads, shapes=shapes, ramps=ramps)

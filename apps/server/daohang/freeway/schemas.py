@@ -79,7 +79,7 @@ class SpeedCamera(Schema):
     limit_kmh: int
     level: CameraLevel
     heading: int | None = Field(description="Direction of travel in degrees; null if unknown.")
-    is_near_freeway: bool
+    freeway_distance_m: int = Field(description="0 on a freeway, and at most 100.")
 
 
 class SpeedCameraList(Schema):

@@ -28,7 +28,7 @@ def test_cached_alert_is_dropped_at_its_end_time(api):
     assert api.get("/alerts").json()["alerts"] == []
 
 
-@pytest.mark.parametrize("fault", ["serverError", "emptyBody"])
+@pytest.mark.parametrize("fault", ["serverError", "emptyBody", "htmlBody", "malformedRow"])
 def test_failed_feed_is_unavailable_while_others_stay_live(api, fault):
     api.fake.fault, api.fake.fault_path = fault, "THSR"
 

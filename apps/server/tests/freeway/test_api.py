@@ -26,7 +26,7 @@ def test_invalid_reading_has_no_speed(api):
     assert get_segment(api, "000010-S-49")["speedKmh"] is None
 
 
-@pytest.mark.parametrize("fault", ["serverError", "emptyBody"])
+@pytest.mark.parametrize("fault", ["serverError", "emptyBody", "htmlBody", "truncatedBody"])
 def test_segments_are_listed_without_speeds_when_feed_fails(api, fault):
     api.fake.fault = fault
 

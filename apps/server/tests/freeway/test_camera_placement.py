@@ -1,29 +1,11 @@
 from collections import Counter
 
-import numpy as np
 import pytest
 
 from daohang.freeway.camera_file import CameraRecord
 from daohang.freeway.camera_placement import build_camera_rows
-from daohang.freeway.models import SegmentRow
-from daohang.geometry import METRES_PER_DEGREE, Polyline
-
-
-def build_segment(end_km=20):
-    """A southbound carriageway whose shape runs due west for 10 km along 25°N."""
-    return SegmentRow(
-        id="1",
-        road_id="000010",
-        road_name="國道1號",
-        direction="southbound",
-        level="surface",
-        start_name="汐止",
-        end_name="圓山",
-        start_km=10,
-        end_km=end_km,
-        limit_kmh=100,
-        shape=Polyline(np.array([(121.6, 25.0), (121.5, 25.0)])),
-    )
+from daohang.geometry import METRES_PER_DEGREE
+from tests.freeway.builders import build_segment
 
 
 def build_record(offset_m=0, area="國道一號", direction="往南"):
@@ -60,8 +42,11 @@ def test_repeated_record_is_one_camera():
     assert len(place_cameras(build_record(), build_record())) == 1
 
 
-@pytest.mark.parametrize(("offset_m", "expected"), [(49, True), (51, False)])
-def test_street_camera_is_near_freeway_within_50_m(offset_m, expected):
-    [row] = place_cameras(build_record(offset_m, area="臺北市"))
+@pytest.mark.parametrize(
+    ("area", "offset_m", "expected_m"),
+    [("臺北市", 40, 40), ("臺北市", 900, 100), ("國道一號", 40, 0)],
+)
+def test_distance_to_nearest_freeway(area, offset_m, expected_m):
+    [row] = place_cameras(build_record(offset_m, area=area))
 
-    assert row.is_near_freeway is expected
+    assert row.freeway_distance_m == expected_m

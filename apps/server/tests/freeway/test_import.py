@@ -16,7 +16,7 @@ async def test_summary_counts_relocated_and_undirected_cameras(services):
     )
 
 
-@pytest.mark.parametrize("fault", ["serverError", "emptyBody"])
+@pytest.mark.parametrize("fault", ["serverError", "emptyBody", "htmlBody"])
 async def test_failed_or_malformed_file_keeps_previous_cameras(services, fake, fault):
     await run_import(services, FREEWAY_DOMAIN.sources)
     fake.fault, fake.fault_path = fault, "speed-cameras"

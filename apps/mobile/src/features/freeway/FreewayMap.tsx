@@ -4,25 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ApiQuery } from '../../api/useApiQuery';
-import { Card } from '../../components/Card';
+import { AppText } from '../../components/AppText';
 import { QueryPlaceholder } from '../../components/QueryContent';
 import { Row } from '../../components/Row';
 import { ScrollContent } from '../../components/ScrollContent';
-import { StatusPill } from '../../components/StatusPill';
 import { toPosition } from '../../geo/camera';
 import type { MapMarker } from '../../services/map';
+import { CONGESTION_COLORS } from '../../theme/roadColors';
 import { useAppTheme } from '../../theme/theme';
-import { SPACING, TONES } from '../../theme/tokens';
+import { RADIUS, SPACING } from '../../theme/tokens';
 import { TransitMap } from '../map/TransitMap';
 import { SegmentRow } from './SegmentRow';
 import { useDriveState, useDrivingData } from './store';
-import { CONGESTION_TONES, formatSegmentName, getCongestion, type Segment } from './traffic';
+import { formatSegmentName, getCongestion, type Segment } from './traffic';
 
 const LEGEND = ['clear', 'slow', 'jammed', 'unknown'] as const;
 const LINE_WIDTH = 6;
 const SELECTED_LINE_WIDTH = 10;
 const MARKER_CLEARANCE = 36;
-const LEGEND_HEIGHT = 56;
 
 interface Props {
   segments: Segment[];
@@ -51,12 +50,12 @@ export function FreewayMap({ segments, shapesQuery, onOpenCamera }: Props): Reac
       parts.map(({ segment, coordinates }) => ({
         id: segment.id,
         coordinates,
-        colorHex: colors[TONES[CONGESTION_TONES[getCongestion(segment)]].text],
+        colorHex: CONGESTION_COLORS[getCongestion(segment)],
         width: segment.id === selectedId ? SELECTED_LINE_WIDTH : LINE_WIDTH,
         isDashed: segment.isClosed,
         onPress: () => setSelectedId(segment.id),
       })),
-    [parts, colors, selectedId],
+    [parts, selectedId],
   );
   const focusPositions = useMemo(
     () =>
@@ -97,10 +96,14 @@ export function FreewayMap({ segments, shapesQuery, onOpenCamera }: Props): Reac
         lines={lines}
         markers={markers}
         focusPositions={focusPositions}
-        bottomInset={LEGEND_HEIGHT}
         onPress={() => setSelectedId(undefined)}
       />
-      <Card style={styles.overlay}>
+      <View
+        style={[
+          styles.panel,
+          { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+        ]}
+      >
         {selected ? (
           <SegmentRow
             segment={selected}
@@ -109,23 +112,23 @@ export function FreewayMap({ segments, shapesQuery, onOpenCamera }: Props): Reac
             onOpenCamera={() => onOpenCamera(selected)}
           />
         ) : (
-          <Row gap="xs" wraps style={styles.legend}>
+          <Row gap="lg" wraps style={styles.legend}>
             {LEGEND.map((congestion) => (
-              <StatusPill
-                key={congestion}
-                tone={CONGESTION_TONES[congestion]}
-                label={t(`freeway.congestion.${congestion}`)}
-              />
+              <Row key={congestion} gap="xs">
+                <View style={[styles.swatch, { backgroundColor: CONGESTION_COLORS[congestion] }]} />
+                <AppText variant="caption">{t(`freeway.congestion.${congestion}`)}</AppText>
+              </Row>
             ))}
           </Row>
         )}
-      </Card>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  overlay: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, bottom: SPACING.md },
+  panel: { borderTopWidth: 1, paddingHorizontal: SPACING.sm },
+  swatch: { width: 16, height: LINE_WIDTH, borderRadius: RADIUS.pill },
   legend: { justifyContent: 'center', padding: SPACING.sm },
 });

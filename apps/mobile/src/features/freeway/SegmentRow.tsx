@@ -11,7 +11,8 @@ import { StatusPill } from '../../components/StatusPill';
 import { StopTimelineRow } from '../../components/StopTimeline';
 import { Touchable } from '../../components/Touchable';
 import { joinPhrases } from '../../i18n/names';
-import { useAppTheme, useIsLargeText } from '../../theme/theme';
+import { CONGESTION_COLORS } from '../../theme/roadColors';
+import { useIsLargeText } from '../../theme/theme';
 import { SPACING, TONES, TOUCH_TARGET } from '../../theme/tokens';
 import { DetectorSpeeds } from './DetectorSpeeds';
 import {
@@ -38,13 +39,13 @@ export function SegmentRow({
   onOpenCamera,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const isStacked = useIsLargeText();
   const { startName: start, endName: end, speedKmh, cctvUrl } = segment;
   const congestion = getCongestion(segment);
   const tone = CONGESTION_TONES[congestion];
   const color = TONES[tone].text;
-  const track = { trackAbove: colors[color], trackBelow: colors[color], leadingWidth: 0 };
+  const trackColor = CONGESTION_COLORS[congestion];
+  const track = { trackAbove: trackColor, trackBelow: trackColor, leadingWidth: 0 };
   const spokenName = t('freeway.segmentName', { start, end });
   return (
     <>
@@ -63,7 +64,7 @@ export function SegmentRow({
         >
           <StopTimelineRow
             {...track}
-            nodeColor={colors[color]}
+            nodeColor={trackColor}
             vehicle={hasDriver ? { icon: CarFront, isAtStop: true } : undefined}
           >
             <View style={[styles.content, !isStacked && styles.inline]}>
@@ -112,7 +113,7 @@ const styles = StyleSheet.create({
   // The timeline's padding is meant for a leading column, which a segment does not have.
   row: { marginLeft: -SPACING.sm, columnGap: 0 },
   fill: { flex: 1 },
-  content: { alignItems: 'flex-start', paddingVertical: 6 },
+  content: { minHeight: 52, alignItems: 'flex-start' },
   inline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   cameraSlot: { width: TOUCH_TARGET, marginLeft: -SPACING.sm, marginRight: SPACING.xs },
 });

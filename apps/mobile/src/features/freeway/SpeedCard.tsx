@@ -8,7 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { joinPhrases } from '../../i18n/names';
-import { SPEED_SIGN_COLORS } from '../../theme/roadSigns';
+import { SPEED_SIGN_COLORS } from '../../theme/roadColors';
 import { useAppTheme } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { useClockValue } from '../../time/useClockValue';

@@ -9,21 +9,14 @@ import { Icon } from '../../components/Icon';
 import { MenuChip } from '../../components/MenuChip';
 import { Row } from '../../components/Row';
 import { formatDistance } from '../../geo/distance';
-import { useAppTheme } from '../../theme/theme';
-import { RADIUS, SPACING, TONES } from '../../theme/tokens';
+import { CONGESTION_COLORS } from '../../theme/roadColors';
+import { RADIUS, SPACING } from '../../theme/tokens';
 import { formatDuration } from '../../time/format';
-import {
-  CONGESTION_TONES,
-  estimateTravelTime,
-  getCongestion,
-  sumLengthKm,
-  type Segment,
-} from './traffic';
+import { estimateTravelTime, getCongestion, sumLengthKm, type Segment } from './traffic';
 
 /** The time between two interchanges, which start as the ends of the road. */
 export function TravelTimeCard({ segments }: { segments: Segment[] }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const [firstIndex, setFirstIndex] = useState(0);
   const [chosenLastIndex, setLastIndex] = useState(segments.length - 1);
   const lastIndex = Math.max(firstIndex, chosenLastIndex);
@@ -63,7 +56,7 @@ export function TravelTimeCard({ segments }: { segments: Segment[] }): ReactElem
             key={segment.id}
             style={{
               flex: sumLengthKm([segment]),
-              backgroundColor: colors[TONES[CONGESTION_TONES[getCongestion(segment)]].text],
+              backgroundColor: CONGESTION_COLORS[getCongestion(segment)],
             }}
           />
         ))}

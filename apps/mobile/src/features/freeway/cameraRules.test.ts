@@ -2,7 +2,7 @@ import { buildCamera, toRoadPosition } from '../../../test/freewayBuilders';
 import { isAboveAlertSpeed, listApproaches } from './cameraRules';
 
 function isApproaching(camera, driverOverrides = {}) {
-  const driver = { ...toRoadPosition(0), headingDeg: 0, level: 'surface', isOnFreeway: true };
+  const driver = { ...toRoadPosition(0), headingDeg: 0, level: 'surface', freewayDistanceM: 0 };
   return listApproaches([camera], { ...driver, ...driverOverrides }).length === 1;
 }
 
@@ -45,10 +45,15 @@ test.each([
 });
 
 test.each([
-  [true, false],
-  [false, true],
-])('with isOnFreeway %s, a camera away from the freeway applies: %s', (isOnFreeway, expected) => {
-  expect(isApproaching(buildCamera(300, { isNearFreeway: false }), { isOnFreeway })).toBe(expected);
+  [0, 20, true],
+  [0, 21, false],
+  [19, 40, false],
+  [20, 40, true],
+  [null, 100, true],
+])('%s m from a freeway, a camera %i m from it applies: %s', (driverM, cameraM, expected) => {
+  const camera = buildCamera(300, { freewayDistanceM: cameraM });
+
+  expect(isApproaching(camera, { freewayDistanceM: driverM })).toBe(expected);
 });
 
 test.each([

@@ -9,13 +9,16 @@ const HEADING_TOLERANCE_DEG = 30;
 // A camera is ahead within this angle of the course; one beside the road is on another street.
 const AHEAD_TOLERANCE_DEG = 45;
 const SPEED_MARGIN_KMH = 10;
+// A camera this near a carriageway's centre line can be on its shoulder.
+const MAX_SHOULDER_DISTANCE_M = 20;
 
 export type SpeedCamera = Schemas['SpeedCamera'];
 
 export interface Driver extends Position {
   headingDeg: number;
   level: RoadLevel | null;
-  isOnFreeway: boolean;
+  /** From the matched carriageway; null off the freeways. */
+  freewayDistanceM: number | null;
 }
 
 export interface CameraApproach {
@@ -33,7 +36,7 @@ export function listApproaches(cameras: readonly SpeedCamera[], driver: Driver):
         isAhead(camera, driver) &&
         matchesHeading(camera, driver) &&
         matchesLevel(camera, driver) &&
-        (camera.isNearFreeway || !driver.isOnFreeway),
+        !isBesideDrivenFreeway(camera, driver),
     )
     .sort((first, second) => first.distanceM - second.distanceM);
 }
@@ -59,4 +62,13 @@ function matchesHeading({ heading }: SpeedCamera, { headingDeg }: Driver): boole
 function matchesLevel(camera: SpeedCamera, { level }: Driver): boolean {
   const cameraLevel = getCameraLevel(camera);
   return cameraLevel === null || level === null || cameraLevel === level;
+}
+
+/** Whether the driver is nearer to a freeway than to the street beside it that has the camera. */
+function isBesideDrivenFreeway(camera: SpeedCamera, { freewayDistanceM }: Driver): boolean {
+  return (
+    freewayDistanceM !== null &&
+    camera.freewayDistanceM > MAX_SHOULDER_DISTANCE_M &&
+    freewayDistanceM < camera.freewayDistanceM / 2
+  );
 }

@@ -78,8 +78,8 @@ export function advanceDrive(
     isAtRamp: index.ramps.some((ramp) => measureDistanceM(ramp, fix) <= RAMP_RADIUS_M),
   });
   const level = levelOverride ?? levelState.level;
-  const isOnFreeway = levelState.level !== null;
-  const driver = { ...fix, headingDeg, level, isOnFreeway };
+  const match = level ? matches[level] : undefined;
+  const driver = { ...fix, headingDeg, level, freewayDistanceM: match?.distanceM ?? null };
   const approaches = listApproaches(index.cameras(fix), driver);
   const alertedCameras = state.alertedCameras.filter(
     (camera) => measureDistanceM(fix, camera) <= APPROACH_END_DISTANCE_M,
@@ -93,7 +93,7 @@ export function advanceDrive(
     state: {
       fix,
       levelState,
-      shape: (level && matches[level]?.shape) ?? null,
+      shape: match?.shape ?? null,
       approach: approaches[0] ?? null,
       alertedCameras: alert ? [...alertedCameras, alert.camera] : alertedCameras,
     },

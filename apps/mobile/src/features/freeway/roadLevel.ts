@@ -7,8 +7,8 @@ const DECISIVE_EVIDENCE_M = 80;
 const QUESTION_FIX_COUNT = 5;
 const MAX_EVIDENCE_ACCURACY_M = 25;
 const EXIT_DISTANCE_M = 250;
-// Longer than the gaps in the viaduct's published shapes.
-const MAX_UNCONFIRMED_DISTANCE_M = 3000;
+// A track that stays on the other road for this long took a ramp unnoticed; drift is shorter.
+const MAX_CONTRADICTED_DISTANCE_M = 3000;
 
 export interface LevelState {
   /** Null off the freeways, and until the track is decisive. */
@@ -17,9 +17,10 @@ export interface LevelState {
   isAmbiguous: boolean;
   /** For each recent fix, how much nearer it was to the elevated road than to the surface one. */
   evidenceM: number[];
-  /** Distance driven since any carriageway matched, and since one of `level` did. */
+  /** Distance driven since any carriageway matched. */
   unmatchedM: number;
-  unconfirmedM: number;
+  /** Distance for which the track has pointed to the other level. */
+  contradictedM: number;
 }
 
 export interface LevelObservation {
@@ -34,7 +35,7 @@ export const INITIAL_LEVEL_STATE: LevelState = {
   isAmbiguous: false,
   evidenceM: [],
   unmatchedM: 0,
-  unconfirmedM: 0,
+  contradictedM: 0,
 };
 
 export function updateLevel(state: LevelState, observation: LevelObservation): LevelState {
@@ -44,13 +45,15 @@ export function updateLevel(state: LevelState, observation: LevelObservation): L
     return unmatchedM > EXIT_DISTANCE_M ? INITIAL_LEVEL_STATE : { ...state, unmatchedM };
   }
   const evidenceM = [...state.evidenceM, measureEvidenceM(observation)].slice(-WINDOW_FIX_COUNT);
-  const unconfirmedM = state.level && !matches[state.level] ? state.unconfirmedM + drivenM : 0;
-  const canChange = state.level === null || isAtRamp || unconfirmedM > MAX_UNCONFIRMED_DISTANCE_M;
-  const level = canChange ? (decideLevel(evidenceM) ?? state.level) : state.level;
+  const trackLevel = decideLevel(evidenceM);
+  const contradictedM =
+    trackLevel && trackLevel !== state.level ? state.contradictedM + drivenM : 0;
+  const canChange = state.level === null || isAtRamp || contradictedM > MAX_CONTRADICTED_DISTANCE_M;
+  const level = canChange ? (trackLevel ?? state.level) : state.level;
   const fitsBoth = Boolean(matches.elevated && matches.surface);
   const isAmbiguous =
     level === null && (state.isAmbiguous || (fitsBoth && evidenceM.length >= QUESTION_FIX_COUNT));
-  return { level, isAmbiguous, evidenceM, unmatchedM: 0, unconfirmedM };
+  return { level, isAmbiguous, evidenceM, unmatchedM: 0, contradictedM };
 }
 
 function measureEvidenceM({ matches: { elevated, surface }, accuracyM }: LevelObservation): number {
