@@ -14,5 +14,5 @@ function FakeCameraView({ url, onLoad, onError }: CameraViewProps): ReactElement
 }
 
 export function createFakeFreewayServices(): FreewayServices {
-  return { CameraView: FakeCameraView };
+  return { CameraView: FakeCameraView, keepScreenOn: () => () => undefined };
 }

@@ -11,4 +11,6 @@ export interface CameraViewProps {
 export interface FreewayServices {
   /** Fills its parent. */
   CameraView: ComponentType<CameraViewProps>;
+  /** Keeps the screen on until the returned function is called. */
+  keepScreenOn: () => () => void;
 }

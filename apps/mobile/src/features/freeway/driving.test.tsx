@@ -131,6 +131,16 @@ test('ending stops the position stream', async () => {
   expect(isPositionStreamActive()).toBe(false);
 });
 
+test('the screen stays on until driving mode ends', async () => {
+  const release = jest.fn();
+  await startDrivingMode({ services: { keepScreenOn: () => release } });
+  expect(release).not.toHaveBeenCalled();
+
+  await press('End driving mode');
+
+  expect(release).toHaveBeenCalledTimes(1);
+});
+
 test('a drive that went nowhere is not saved', async () => {
   await startDrivingMode();
 
