@@ -10,7 +10,7 @@ import {
 } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ShortcutSync } from '../features/shortcuts/ShortcutSync';
@@ -25,6 +25,8 @@ import { hidesTabBar } from './StackLayout';
 import { TabStack } from './TabStack';
 
 const TAB_BAR_HEIGHT = 56;
+// Below this width, "Favourites" fits its tab only in smaller text.
+const NARROW_WINDOW_WIDTH = 360;
 const SIDE_RAIL_OPTIONS: BottomTabNavigationOptions = {
   tabBarPosition: 'left',
   tabBarVariant: 'material',
@@ -51,6 +53,7 @@ export function Navigator(): ReactElement {
   const { t } = useTranslation();
   const theme = useAppTheme();
   const { bottom } = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const isTwoColumn = useIsTwoColumn();
   const [linking] = useState(createLinking);
   const [isReady, setIsReady] = useState(false);
@@ -69,7 +72,7 @@ export function Navigator(): ReactElement {
             headerShown: false,
             title: t(`common.tabs.${route.name}`),
             tabBarLabelPosition: 'below-icon',
-            tabBarLabelStyle: styles.tabLabel,
+            tabBarLabelStyle: [styles.tabLabel, isNarrow && styles.narrowTabLabel],
             tabBarInactiveTintColor: theme.colors.onSurfaceVariant,
             ...(isTwoColumn ? SIDE_RAIL_OPTIONS : { tabBarStyle }),
           };
@@ -94,5 +97,6 @@ export function Navigator(): ReactElement {
 
 const styles = StyleSheet.create({
   tabLabel: { fontSize: 11, lineHeight: 15, fontWeight: '700' },
+  narrowTabLabel: { fontSize: 10, letterSpacing: -0.1 },
   hidden: { display: 'none' },
 });

@@ -2,7 +2,9 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { useDevState } from '../../../dev/fakes/devState';
 import { useFakeStore } from '../../../dev/fakes/premiumServices';
+import { toTime } from '../../../test/builders';
 import { advanceTime, renderApp } from '../../../test/renderApp';
+import { useDrive } from '../freeway/store';
 import { createVideoAds } from './createVideoAds';
 import { useEntitlement } from './entitlement';
 
@@ -62,5 +64,15 @@ test('Premium has no ad', async () => {
   await renderApp('more');
 
   expect(await screen.findByText(/^Subscribed/)).toBeOnTheScreen();
+  expect(queryAd()).toBeNull();
+});
+
+test('a drive hides the ad', async () => {
+  await renderApp('more');
+  expect(queryAd()).toBeOnTheScreen();
+
+  const drive = { id: 'drive', startedAt: toTime('08:00'), points: [], levelOverride: null };
+  await act(async () => useDrive.setState({ drive }));
+
   expect(queryAd()).toBeNull();
 });

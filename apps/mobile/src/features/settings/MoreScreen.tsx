@@ -83,7 +83,9 @@ export function MoreScreen(): ReactElement {
               onPress={() => navigation.navigate('Language')}
             />
           </Selectable>
-          <TrackingSettingsRow />
+          <Selectable opens="TrackingSettings">
+            <TrackingSettingsRow />
+          </Selectable>
           <Selectable opens="PlannerSettings">
             <PlannerSettingsRow />
           </Selectable>
