@@ -3,6 +3,7 @@
 from datetime import date
 from typing import Any
 
+import msgspec
 from alembic import command
 from alembic.config import Config
 from sqlalchemy import URL, MetaData, Text, create_engine, make_url
@@ -41,7 +42,7 @@ class Database:
     def __init__(self, database_url: str) -> None:
         url = to_driver_url(database_url)
         options = {"pool_pre_ping": True, "connect_args": {"connect_timeout": 3}}
-        self.engine = create_engine(url, **options)
+        self.engine = create_engine(url, json_deserializer=msgspec.json.decode, **options)
         # Each feed that is being refreshed holds one connection for its advisory lock.
         self.async_engine = create_async_engine(url, max_overflow=25, pool_timeout=3, **options)
 

@@ -8,6 +8,7 @@ from sqlalchemy import Engine, select
 from sqlalchemy.orm import Session
 
 from daohang.errors import UnavailableError
+from daohang.garbage_collection import build_long_lived_objects
 from daohang.importing.models import SourceRow
 from daohang.timetable.interchanges import find_interchanges
 from daohang.timetable.loader import load_timetable
@@ -54,9 +55,10 @@ class DatasetStore:
             revisions = [(source.revision, source.last_date) for source in sources]
             if revisions == self._revisions:
                 return
-            dataset = Dataset(load_timetable(session))
-            if not dataset.timetable.patterns:
-                return
-            for builder in self._index_builders:
-                dataset.add_index(builder, session)
-        self._dataset, self._revisions = dataset, revisions
+            with build_long_lived_objects():
+                dataset = Dataset(load_timetable(session))
+                if not dataset.timetable.patterns:
+                    return
+                for builder in self._index_builders:
+                    dataset.add_index(builder, session)
+                self._dataset, self._revisions = dataset, revisions

@@ -22,8 +22,8 @@ def build_fare_rows(
     patterns: Sequence[PatternRow], fares: Sequence[RouteFarePayload]
 ) -> list[BusFareRow]:
     fares_by_route: defaultdict[str, list[RouteFarePayload]] = defaultdict(list)
-    for fare in fares:
-        fares_by_route[fare.route_id].append(fare)
+    for route_fare in fares:
+        fares_by_route[route_fare.route_id].append(route_fare)
     rows = []
     for pattern in patterns:
         fare = choose_fare(pattern, fares_by_route[strip_authority_code(pattern.route_id)])
