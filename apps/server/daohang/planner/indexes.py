@@ -23,7 +23,9 @@ def build_planner_network(dataset: Dataset, _: Session) -> PlannerNetwork:
     first_node = np.zeros(1, np.int32)
     terminal = network.lower_bounds.build_terminal(first_node, first_node)
     transfers = network.graph.transfers["normal"]
-    PathFinder([layers[0].schedule], transfers, terminal, terminal).find_earliest_paths(0)
+    finder = PathFinder([layers[0].schedule], transfers, terminal, terminal)
+    finder.find_earliest_paths(0)
+    finder.find_tight_paths(1, 0, max_ride_count=1)
     return network
 
 

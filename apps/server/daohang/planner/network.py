@@ -18,7 +18,7 @@ from daohang.timetable.entities import Pattern, Run
 from daohang.timetable.enums import TransitMode
 from daohang.timetable.overlay import TIMETABLE_ONLY, Overlay
 
-# A day of the country's buses takes about 65 MB.
+# A day of the country's buses takes about 40 MB.
 ROAD_DAY_CACHE_SIZE = 4
 RAIL_DAY_CACHE_SIZE = 16
 LIVE_MODES = frozenset({TransitMode.TRA})

@@ -12,6 +12,7 @@ from numba import njit
 from numpy.typing import NDArray
 
 from daohang.planner.arrays import Integers, Schedule, Transfers
+from daohang.planner.ride_counts import RideCounts
 
 # Small enough that the sum of three does not overflow 32 bits.
 UNREACHED = 2**29
@@ -81,14 +82,18 @@ def run_rounds(
     schedules: tuple[Schedule, ...],
     transfers: Transfers,
     target: Terminal,
+    rides_to_go: RideCounts,
     mode_mask: int,
     labels: Labels,
 ) -> None:
-    """Complete `labels` from the blocks that match `mode_mask`."""
+    """Complete `labels` from the blocks that match `mode_mask`.
+
+    A rider who boards at a stop needs at least its `rides_to_go` rides to the target.
+    """
     last_round = len(labels.target_times) - 1
     for round_index in range(1, last_round + 1):
         labels.target_times[round_index] = labels.target_times[round_index - 1]
-        marked_stops = np.flatnonzero(labels.ready_rounds == round_index - 1)
+        marked_stops = mark_stops(rides_to_go, labels, round_index)
         if len(marked_stops) == 0:
             break
         for schedule_index, schedule in enumerate(schedules):
@@ -97,6 +102,16 @@ def run_rounds(
                 scan_blocks(schedule, schedule_index, spans, target, labels, round_index)
         if round_index < last_round:
             relax_transfers(transfers, target, labels, round_index)
+
+
+@njit(cache=True, nogil=True)
+def mark_stops(rides_to_go: RideCounts, labels: Labels, round_index: int) -> NDArray[np.intp]:
+    """Return the stops that the last round improved and that can still lead to the target."""
+    ready_rounds, rounds_left = labels.ready_rounds, len(labels.target_times) - round_index
+    for stop in range(len(ready_rounds)):
+        if rides_to_go[stop] > rounds_left:
+            ready_rounds[stop] = NONE
+    return np.flatnonzero(ready_rounds == round_index - 1)
 
 
 @njit(cache=True, nogil=True)

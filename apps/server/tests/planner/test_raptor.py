@@ -111,6 +111,18 @@ def test_tight_path_leaves_as_late_as_its_arrival_allows(seed, start_time):
         assert later_arrivals.get(len(path.rides), inf) > path.arrival_time
 
 
+@given(st.integers(0, 2**32), st.integers(1, 3))
+def test_ride_limit_keeps_every_arrival_within_it(seed, max_ride_count):
+    network = generate_network(seed)
+    arrivals = search_exhaustively(*network, 0)
+
+    paths = create_finder(*network).find_tight_paths(1, 0, max_ride_count=max_ride_count)
+
+    assert {len(path.rides): path.arrival_time for path in paths} == {
+        ride_count: time for ride_count, time in arrivals.items() if ride_count <= max_ride_count
+    }
+
+
 def list_paths(blocks, durations):
     finder = create_finder(blocks, durations)
     return [
