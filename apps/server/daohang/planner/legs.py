@@ -4,7 +4,7 @@ import math
 from functools import lru_cache
 from typing import Any
 
-from daohang.clock import to_datetime
+from daohang.clock import get_midnight, to_datetime
 from daohang.fares.schemas import Fare
 from daohang.geometry import Polyline, round_coordinates, simplify_coordinates
 from daohang.planner.journeys import Journey, Segment
@@ -58,7 +58,7 @@ def list_legs(query: PlanQuery, overlay: Overlay, journey: Journey) -> list[Leg]
 def build_ride_leg(segment: Segment, fare: Fare | None, overlay: Overlay, ready_at: int) -> Leg:
     """Describe `segment` for a rider who is on the platform at `ready_at`."""
     board, alight = segment.board, segment.alight
-    pattern, delay_sec = board.pattern, segment.delay_sec
+    pattern = board.pattern
     start_m, end_m = pattern.distances_m[board.stop_index], pattern.distances_m[alight.stop_index]
     return Leg(
         mode=segment.mode.value,
@@ -68,10 +68,7 @@ def build_ride_leg(segment: Segment, fare: Fare | None, overlay: Overlay, ready_
         arrive_at=to_datetime(segment.arrive_at),
         wait_min=(segment.depart_at - ready_at) // 60,
         distance_m=round(end_m - start_m),
-        stops=[
-            describe_leg_stop(call.stop, call.arrival_at + delay_sec, call.departure_at + delay_sec)
-            for call in board.run.list_stop_times()[board.stop_index : alight.stop_index + 1]
-        ],
+        stops=list_ride_stops(segment),
         geometry=trace_geometry(pattern.shape, start_m, end_m),
         ride=LegRide(
             **list_ride_fields(board, overlay),
@@ -81,6 +78,20 @@ def build_ride_leg(segment: Segment, fare: Fare | None, overlay: Overlay, ready_
         ),
         fare=fare,
     )
+
+
+def list_ride_stops(segment: Segment) -> list[LegStop]:
+    run, span = segment.board.run, slice(segment.board.stop_index, segment.alight.stop_index + 1)
+    start_at = get_midnight(run.service_date) + segment.delay_sec
+    return [
+        describe_leg_stop(stop, start_at + arrival_time, start_at + departure_time)
+        for stop, arrival_time, departure_time in zip(
+            run.trip.pattern.stops[span],
+            run.trip.arrival_times[span].tolist(),
+            run.trip.departure_times[span].tolist(),
+            strict=True,
+        )
+    ]
 
 
 @lru_cache(GEOMETRY_CACHE_SIZE)

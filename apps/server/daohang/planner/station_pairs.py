@@ -37,16 +37,18 @@ def find_station_pairs(
     starts = list_pair_end(network, origin, is_one_operator)
     ends = list_pair_end(network, destination, is_one_operator)
     journeys: list[Journey] = []
+    cancelled: set[Journey] = set()
     if not starts.keys() & ends.keys():
         own_mask = network.graph.mode_masks.item(network.graph.nodes[origin])
         mode_mask = own_mask if is_one_operator else to_mode_mask(RAIL_MODES)
         direct = list(list_direct_journeys(network, overlay, starts, ends, travel_date))
         combined = list_combinations(network, overlay, starts, ends, travel_date, mode_mask)
-        running = [item for item in direct if not item.is_cancelled(overlay)]
+        cancelled = {journey for journey in direct if journey.is_cancelled(overlay)}
+        running = [journey for journey in direct if journey not in cancelled]
         journeys = [*direct, *filter_combinations(combined, running)]
     journeys = [journey for journey in journeys if is_on_date(journey, travel_date)]
     journeys.sort(key=lambda journey: (journey.depart_at, -journey.arrive_at))
-    overtaken = find_overtaken([item for item in journeys if not item.is_cancelled(overlay)])
+    overtaken = find_overtaken([item for item in journeys if item not in cancelled])
     plans = [describe_pair_plan(journey, overlay, journey in overtaken) for journey in journeys]
     return StationPairResults(**dict(overlay.describe_source()), plans=plans)
 
