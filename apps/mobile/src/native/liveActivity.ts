@@ -1,9 +1,9 @@
-import * as Linking from 'expo-linking';
 import { areActivitiesEnabled, createLiveActivity, type LiveActivity } from 'expo-widgets';
 
 import type { CountdownContent, LiveCountdown } from '../services/tracking';
 import { createCallQueue } from './callQueue';
 import { CountdownActivity } from './CountdownActivity';
+import { createDeepLink } from './deepLink';
 
 /** Holds no state: after a relaunch it adopts the activity that the system still shows. */
 export function createIosCountdown(): LiveCountdown {
@@ -21,7 +21,7 @@ export function createIosCountdown(): LiveCountdown {
         await endActivities(activities.filter((activity) => activity !== current));
         if (current) await current.update(content, { staleDate });
         else if (areActivitiesEnabled()) {
-          factory.start(content, { url: Linking.createURL(content.path), staleDate });
+          factory.start(content, { url: createDeepLink(content.path), staleDate });
         }
       }),
     end: () => enqueue(() => endActivities(factory.getInstances())),

@@ -24,6 +24,7 @@ import type {
   Notifications,
 } from '../services/tracking';
 import { createCallQueue } from './callQueue';
+import { createDeepLink } from './deepLink';
 
 const COUNTDOWN_ID = 'countdown';
 // notifee rejects a trigger time that is not in the future.
@@ -94,7 +95,7 @@ async function displayAt(notification: Notification, atMs: number): Promise<void
 
 async function openNotification(notification: Notification | undefined): Promise<void> {
   const path = notification?.data?.path;
-  if (typeof path === 'string') await Linking.openURL(Linking.createURL(path));
+  if (typeof path === 'string') await Linking.openURL(createDeepLink(path));
 }
 
 async function handleEvent({ type, detail }: Event): Promise<void> {

@@ -1,11 +1,12 @@
 import MapIcon from 'lucide-react-native/icons/map';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
+import { measureDistanceM } from '../../geo/distance';
 import type { ScreenProps } from '../../navigation/screens';
 import type { Position } from '../../services/location';
 import type { MapBounds } from '../../services/map';
@@ -17,11 +18,13 @@ import { PeriodTabs } from './PeriodTabs';
 import { countPathsByCell, listInPeriod, PERIODS, type Period } from './statistics';
 import { loadRecords, loadSummaries } from './storage';
 import { useHistoryQuery } from './useHistoryQuery';
+import { useStationLabels } from './useStationLabels';
 
 const RECORDS_PER_READ = 50;
 // About 100 m; a path keeps one point per square of this size.
 const MIN_CELL_DEGREES = 0.001;
 const CELLS_ACROSS_VIEW = 45;
+const STATION_RADIUS_M = 500;
 const MAX_CIRCLE_COUNT = 600;
 const RADIUS_M_PER_CELL_DEGREE = 100_000;
 const [MIN_OPACITY, MAX_OPACITY] = [0.15, 0.7];
@@ -40,6 +43,13 @@ function Heatmap({ paths }: { paths: Position[][] }): ReactElement {
   const { colors } = useAppTheme();
   const [bounds, setBounds] = useState<MapBounds>();
   const focusPositions = useMemo(() => countPathsByCell(paths, MIN_CELL_DEGREES * 5), [paths]);
+  const markers = useStationLabels(
+    useCallback(
+      (station) =>
+        focusPositions.some((cell) => measureDistanceM(cell, station) < STATION_RADIUS_M),
+      [focusPositions],
+    ),
+  );
   // Powers of two, so that panning does not recount the cells.
   const viewDegrees = bounds ? bounds.east - bounds.west : 1;
   const cellDegrees = Math.max(
@@ -68,7 +78,12 @@ function Heatmap({ paths }: { paths: Position[][] }): ReactElement {
       }));
   }, [cells, cellDegrees, bounds, colors.tertiary]);
   return (
-    <TransitMap circles={circles} focusPositions={focusPositions} onBoundsChange={setBounds} />
+    <TransitMap
+      circles={circles}
+      markers={markers}
+      focusPositions={focusPositions}
+      onBoundsChange={setBounds}
+    />
   );
 }
 

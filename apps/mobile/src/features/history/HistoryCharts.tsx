@@ -15,6 +15,7 @@ import { countTripsByDate, sumDistanceByBucket, type Period } from './statistics
 const DISTANCE_CHART_HEIGHT = 140;
 const CALENDAR_CELL_SIZE = 14;
 const CALENDAR_GUTTER = 3;
+const CALENDAR_LABEL_WIDTH = 32;
 const MAX_CALENDAR_WEEK_COUNT = 53;
 // Alpha suffixes of the primary colour, from the fewest trips in a day to the most.
 const CALENDAR_ALPHAS = ['55', '99', 'FF'];
@@ -104,7 +105,10 @@ export function TravelCalendar({ summaries, nowMs }: Props): ReactElement {
   const theme = useChartTheme();
   const renderChart = (width: number): ReactElement => {
     const columnWidth = CALENDAR_CELL_SIZE + CALENDAR_GUTTER;
-    const weekCount = Math.min(Math.floor(width / columnWidth) - 1, MAX_CALENDAR_WEEK_COUNT);
+    const weekCount = Math.min(
+      Math.floor((width - CALENDAR_LABEL_WIDTH) / columnWidth),
+      MAX_CALENDAR_WEEK_COUNT,
+    );
     const today = toTaipeiMoment(nowMs);
     const dayCount = (weekCount - 1) * 7 + today.isoWeekday();
     const startMs = today
@@ -125,7 +129,7 @@ export function TravelCalendar({ summaries, nowMs }: Props): ReactElement {
         cellSize={CALENDAR_CELL_SIZE}
         gutterSize={CALENDAR_GUTTER}
         weekStartsOn={1}
-        showWeekdayLabels={false}
+        getWeekdayLabel={(dayIndex) => t('history.weekdayInitials').charAt(dayIndex)}
         getMonthLabel={(monthIndex) =>
           today.clone().month(monthIndex).format(t('history.monthFormat'))
         }
@@ -141,5 +145,5 @@ export function TravelCalendar({ summaries, nowMs }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 14, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
-  chart: { minHeight: DISTANCE_CHART_HEIGHT },
+  chart: { minHeight: DISTANCE_CHART_HEIGHT, marginTop: SPACING.xs },
 });

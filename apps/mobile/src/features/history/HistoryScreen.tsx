@@ -45,7 +45,7 @@ function HistoryList({ allSummaries, period, onShowAll }: ListProps): ReactEleme
       renderItem={(summary) => <SummaryRow summary={summary} />}
       header={
         summaries.length > 0 && (
-          <View style={{ gap: SPACING.md }}>
+          <View style={{ gap: SPACING.md, marginBottom: SPACING.md }}>
             <StatisticsCard statistics={computeStatistics(summaries)} />
             <DistanceChart summaries={summaries} period={period} nowMs={todayMs} />
             <TravelCalendar summaries={allSummaries} nowMs={todayMs} />

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +11,7 @@ import { useAppTheme } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { TransitMap } from '../map/TransitMap';
 import type { HistoryPoint, HistoryRecord } from './record';
+import { useStationLabels } from './useStationLabels';
 
 const PATH_STYLES = {
   planned: { color: 'mapCoastline', width: 9 },
@@ -57,11 +58,22 @@ export function RecordMap({ record }: { record: HistoryRecord }): ReactElement |
       })),
     };
   }, [record, colors]);
+  const markers = useStationLabels(
+    useCallback(
+      ({ stopId }) => record.stationTimes.some(({ stationId }) => stationId === stopId),
+      [record],
+    ),
+  );
   if (lines.length === 0) return null;
 
   return (
     <Card>
-      <TransitMap lines={lines} focusPositions={focusPositions} style={styles.map} />
+      <TransitMap
+        lines={lines}
+        markers={markers}
+        focusPositions={focusPositions}
+        style={styles.map}
+      />
       <Row wraps gap="lg" style={styles.legend}>
         {kinds.map((kind) => {
           const { color, width } = PATH_STYLES[kind];

@@ -14,6 +14,7 @@ import { getName } from '../../i18n/names';
 import { useIsLargeText } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { formatDuration } from '../../time/format';
+import { formatClockTime } from '../../time/time';
 import { getModeIcon } from '../history/modeIcons';
 import type { LegForecast } from './forecast';
 import { getFirstStop, type TripRide } from './trip';
@@ -25,6 +26,7 @@ function RideRow({ forecast, ride }: { forecast: LegForecast; ride: TripRide }):
   const { t } = useTranslation();
   const isStacked = useIsLargeText();
   const { leg, status, risk } = forecast;
+  const departAtMs = getFirstStop(leg).departAtMs + (status.delayMs ?? 0);
   return (
     <Row accessible gap="md" style={[styles.row, isStacked && styles.stacked]}>
       <View style={[styles.text, !isStacked && styles.fill]}>
@@ -37,10 +39,13 @@ function RideRow({ forecast, ride }: { forecast: LegForecast; ride: TripRide }):
         <AppText variant="secondary">{formatBoardingStop(t, getBoarding(forecast))}</AppText>
       </View>
       <View style={[styles.text, !isStacked && styles.trailing]}>
-        <CountdownText
-          time={getFirstStop(leg).departAtMs + (status.delayMs ?? 0)}
-          isLive={status.delayMs !== null}
-        />
+        {risk === 'missed' ? (
+          <AppText variant="time" color="onSurfaceVariant">
+            {formatClockTime(departAtMs)}
+          </AppText>
+        ) : (
+          <CountdownText time={departAtMs} isLive={status.delayMs !== null} />
+        )}
         {risk && (
           <StatusPill
             label={status.isCancelled ? t('status.cancelled') : t(`tracking.risks.${risk}`)}

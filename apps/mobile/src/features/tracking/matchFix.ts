@@ -11,6 +11,7 @@ const MIN_OFF_PATH_LIMIT_M = 300;
 const OFF_PATH_LIMIT_SHARE = 0.2;
 // Where a route passes one place twice, a minute of schedule difference weighs as much as 12 m.
 const COST_M_PER_MS = 0.0002;
+const MIN_VEHICLE_SPEED_KMH = 12;
 
 export interface FixMatch {
   /** The stop at which the rider is, or the last one passed. */
@@ -22,6 +23,10 @@ export interface FixMatch {
 
 export function getStopRadiusM(leg: TripLeg): number {
   return isRailLeg(leg) ? RAIL_STOP_RADIUS_M : BUS_STOP_RADIUS_M;
+}
+
+export function isAtVehicleSpeed({ speedKmh }: PositionFix): boolean {
+  return speedKmh !== null && speedKmh >= MIN_VEHICLE_SPEED_KMH;
 }
 
 /** A vehicle can be at a stop at any time of its dwell, so this keeps the nearest to `expectedMs`. */
@@ -44,16 +49,19 @@ export function matchFix(leg: TripLeg, fix: PositionFix, expectedMs: number): Fi
 
     const remainingM = end.pathLengthM - alongM;
     const runMs = end.arriveAtMs - start.departAtMs;
+    // A vehicle that is pulling out of a stop has left it, however near it still is.
+    const isAtStart = alongM <= Math.min(radiusM, remainingM) && !isAtVehicleSpeed(fix);
+    const isAtEnd = remainingM <= Math.min(radiusM, alongM);
     const match =
-      Math.min(alongM, remainingM) <= radiusM
-        ? matchStop(leg, alongM <= remainingM ? stopIndex : stopIndex + 1, expectedMs)
+      isAtStart || isAtEnd
+        ? matchStop(leg, isAtStart ? stopIndex : stopIndex + 1, expectedMs)
         : {
             stopIndex,
             isAtStop: false,
             timetableMs: Math.round(start.departAtMs + (runMs * alongM) / end.pathLengthM),
           };
     // Beyond either end of a path, the nearest point is that end although the rider is not there.
-    if (match.isAtStop && offPathM > MIN_OFF_PATH_LIMIT_M) return [];
+    if (Math.min(alongM, remainingM) <= radiusM && offPathM > MIN_OFF_PATH_LIMIT_M) return [];
     return [{ match, cost: offPathM + Math.abs(match.timetableMs - expectedMs) * COST_M_PER_MS }];
   });
   return candidates.sort((first, second) => first.cost - second.cost)[0]?.match ?? null;

@@ -16,10 +16,11 @@ function buildPoint({ lat, lon }: Position, atMs: number, estimated: boolean): H
   return { lat: roundDegrees(lat), lon: roundDegrees(lon), t: formatIsoTime(atMs), estimated };
 }
 
-/** One point, or none if `fix` is poor or too close to `lastPoint`. */
+/** One point, or none if `fix` is poor or too close to a measured `lastPoint`. */
 export function listMeasuredPoints(fix: PositionFix, lastPoint?: HistoryPoint): HistoryPoint[] {
   const isNew =
     !lastPoint ||
+    (lastPoint.estimated && fix.timeMs >= toMs(lastPoint.t)) ||
     (fix.timeMs - toMs(lastPoint.t) >= POINT_INTERVAL_MS &&
       measureDistanceM(lastPoint, fix) >= MIN_POINT_DISTANCE_M);
   return isGoodFix(fix) && isNew ? [buildPoint(fix, fix.timeMs, false)] : [];

@@ -6,7 +6,7 @@ import { measureDistanceM } from '../../geo/distance';
 import type { PositionFix } from '../../services/tracking';
 import { MINUTE_MS } from '../../time/time';
 import { forecastLegs } from './forecast';
-import { getStopRadiusM, matchFix } from './matchFix';
+import { getStopRadiusM, isAtVehicleSpeed, matchFix } from './matchFix';
 import {
   getDestination,
   getFirstStop,
@@ -136,9 +136,11 @@ function applyRideFix(trip: Trip, progress: Progress, leg: TripLeg, fix: Positio
   const { legIndex, hasBoarded, measuredTimesMs } = progress;
   const start = getFirstStop(leg);
   const isAtStart = measureDistanceM(start, fix) <= getStopRadiusM(leg) * BOARDING_RADIUS_FACTOR;
-  if (!hasBoarded && isAtStart) {
-    const { delayMs } = getItemAt(progress.statuses, legIndex);
-    const offsetMs = Math.max(delayMs ?? 0, fix.timeMs + BOARDING_HOLD_MS - start.departAtMs);
+  const delayMs = getItemAt(progress.statuses, legIndex).delayMs ?? 0;
+  // Before the departure, speed near the stop is the rider arriving by other means.
+  const isLeaving = isAtVehicleSpeed(fix) && fix.timeMs >= start.departAtMs + delayMs;
+  if (!hasBoarded && isAtStart && !isLeaving) {
+    const offsetMs = Math.max(delayMs, fix.timeMs + BOARDING_HOLD_MS - start.departAtMs);
     return { ...progress, offsetMs, matchedAtMs: fix.timeMs };
   }
   // On the way to the boarding stop, a rider can pass other parts of the line.

@@ -15,6 +15,7 @@ export const history: typeof source = {
   punctualityNote: 'On time means within 5 min, among trips with a measured arrival ({{count}}).',
   distanceChart: 'Distance (km)',
   monthFormat: 'MMM',
+  weekdayInitials: 'SMTWTFS',
   calendar: 'When you travelled',
   calendarLabel: 'Days with a trip in the last {{weekCount}} weeks: {{dayCount}}',
   heatmap: 'Where you travelled',

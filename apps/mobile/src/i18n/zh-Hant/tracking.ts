@@ -24,7 +24,7 @@ export const tracking = {
   then: '接著',
   risks: { safe: '來得及', tight: '時間緊', missed: '趕不上' },
   replan: '重新規劃',
-  nextAlert: '下一個提醒：{{time}} {{title}}',
+  nextAlert: '{{time}} 提醒：{{title}}',
   dismiss: '關閉提醒',
   offline: '目前離線。提醒照常運作，但不會更新誤點資訊。',
   notificationsOff: '通知未開啟，提醒只會顯示在 App 內。',
