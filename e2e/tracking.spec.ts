@@ -82,3 +82,24 @@ test('check 11: a deleted record is gone after a restart', async ({ page }) => {
   await expect(getVisibleText(page, 'No trips yet')).toBeVisible();
   expect(await readStoredValues(page, 'daohang.history.v1.record')).toEqual([]);
 });
+
+test('the dev menu replays a sample ride with a transfer', async ({ page }) => {
+  await seedStores(page, { settings: { language: 'en' } });
+  await page.goto('/tracking');
+
+  await chooseInDevMenu(page, 'replay ride');
+
+  await expect(getVisibleText(page, /Get ready to change to R/)).toBeVisible(REPLAY);
+});
+
+test('a bus trip between two points ends by itself, with a measured arrival', async ({ page }) => {
+  await seedStores(page, { planner: { excludedModes: ['tra', 'thsr', 'metro'] } });
+  await startTrip(page, '/plan?origin=25.0345,121.5010&destination=25.0465,121.5200');
+
+  await chooseInDevMenu(page, 'replay ride');
+
+  await expect(getVisibleText(page, 'Trip finished')).toBeVisible({ timeout: 150_000 });
+  const [record] = await readStoredValues(page, 'daohang.history.v1.record');
+  expect(Object.keys(record.distancesM).sort()).toEqual(['bus', 'walk']);
+  expect(record.stationTimes.at(-1).actual).not.toBeNull();
+});

@@ -1,4 +1,4 @@
-export type EnqueueCall = (call: () => Promise<unknown> | void) => void;
+type EnqueueCall = (call: () => Promise<unknown> | void) => void;
 
 /** Runs native calls one at a time, in order. A failed call is logged and the next one runs. */
 export function createCallQueue(name: string): EnqueueCall {

@@ -90,7 +90,7 @@ export function countTripsByDate(summaries: HistorySummary[]): Map<string, numbe
   return counts;
 }
 
-export interface HeatCell extends Position {
+interface HeatCell extends Position {
   tripCount: number;
 }
 

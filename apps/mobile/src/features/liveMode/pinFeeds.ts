@@ -10,7 +10,7 @@ import type { Pin, PinnedDeparture, PinTarget, StationKey } from './pin';
 const MAX_DEPARTURE_COUNT = 10;
 
 export type PinUpdate = Pick<Pin, 'departures' | 'updatedAtMs'>;
-export type PinnedVehicle = Pick<PinnedDeparture, 'badge' | 'colorHex' | 'headsign'>;
+type PinnedVehicle = Pick<PinnedDeparture, 'badge' | 'colorHex' | 'headsign'>;
 
 export async function loadStationUpdate(
   api: ApiClient,

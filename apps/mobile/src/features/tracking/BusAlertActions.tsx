@@ -32,11 +32,14 @@ async function loadBusPin(
   return { stop, ...(await loadVehicleUpdate(api, call, vehicle, nowMs)) };
 }
 
+interface Props extends Omit<BusCallKey, 'type'> {
+  onDone: () => void;
+  /** Offered when location is denied. */
+  onSearch?: () => void;
+}
+
 /** It renders inside a sheet, where there is no navigation. */
-export function BusAlertActions({
-  onDone,
-  ...callProps
-}: Omit<BusCallKey, 'type'> & { onDone: () => void }): ReactElement {
+export function BusAlertActions({ onDone, onSearch, ...callProps }: Props): ReactElement {
   const { t } = useTranslation();
   const { location } = useServices();
   const api = useApiClient();
@@ -50,7 +53,7 @@ export function BusAlertActions({
     return buildBusRide(route, call, position, nowMs);
   };
 
-  if (isLocationDenied) return <LocationDenied onClose={onDone} />;
+  if (isLocationDenied) return <LocationDenied onClose={onDone} onSearch={onSearch} />;
   return (
     <Card isDivided>
       <PinRow

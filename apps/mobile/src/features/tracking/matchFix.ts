@@ -13,7 +13,7 @@ const OFF_PATH_LIMIT_SHARE = 0.2;
 const COST_M_PER_MS = 0.0002;
 const MIN_VEHICLE_SPEED_KMH = 12;
 
-export interface FixMatch {
+interface FixMatch {
   /** The stop at which the rider is, or the last one passed. */
   stopIndex: number;
   isAtStop: boolean;

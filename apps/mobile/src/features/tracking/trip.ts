@@ -90,8 +90,3 @@ export function getDestination(trip: Trip): TripStop {
 export function isRailLeg({ mode }: TripLeg): boolean {
   return ['tra', 'thsr', 'metro', 'afr'].includes(mode);
 }
-
-/** The index of the first ride after `legIndex`, or -1. */
-export function findNextRideIndex(trip: Trip, legIndex: number): number {
-  return trip.legs.findIndex((leg, index) => index > legIndex && leg.ride);
-}

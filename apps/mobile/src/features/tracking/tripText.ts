@@ -55,7 +55,7 @@ export function getBoarding({ leg, status, departAtMs }: LegForecast): Boarding 
   return { badge, headsign, stop, platform: status.platform, departAtMs };
 }
 
-export function formatStopsLeft(t: TFunction, stopCount: number): string {
+function formatStopsLeft(t: TFunction, stopCount: number): string {
   return stopCount > 1 ? t('tracking.getOffIn', { stopCount }) : t('tracking.getOffNext');
 }
 
