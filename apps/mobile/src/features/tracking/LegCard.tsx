@@ -1,5 +1,5 @@
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
-import type { ReactElement } from 'react';
+import { createElement, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -89,7 +89,6 @@ export function LegCard({ trip, current, isEstimated, nowMs }: Props): ReactElem
   const { ride, mode } = current.leg;
   const backgroundColor = ride?.colorHex ?? BRAND_COLORS.background;
   const color = getTextColorOn(backgroundColor);
-  const ModeIcon = getModeIcon(mode);
   return (
     <View accessible style={[styles.card, { backgroundColor }]}>
       <Row isSpread wraps>
@@ -101,7 +100,7 @@ export function LegCard({ trip, current, isEstimated, nowMs }: Props): ReactElem
               </AppText>
             </View>
           ) : (
-            <ModeIcon size={20} color={color} />
+            createElement(getModeIcon(mode), { size: 20, color })
           )}
           <AppText variant="title" style={{ color }}>
             {ride
