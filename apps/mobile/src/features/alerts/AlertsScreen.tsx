@@ -92,7 +92,7 @@ function AlertsContent({ sources, isCurrent, onRefresh }: ContentProps): ReactEl
           />
           <Card isDivided>
             {sourcesWithoutAlerts.map(({ operator, liveStatus }) => (
-              <Row key={operator} accessible wraps style={styles.sourceRow}>
+              <Row key={operator} accessible isSpread wraps style={styles.sourceRow}>
                 <OperatorBadge operator={operator} />
                 <DashedLeader />
                 {isCurrent && liveStatus === 'live' ? (
@@ -111,4 +111,4 @@ function AlertsContent({ sources, isCurrent, onRefresh }: ContentProps): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ sourceRow: { padding: 14, columnGap: SPACING.md } });
+const styles = StyleSheet.create({ sourceRow: { padding: SPACING.md, columnGap: SPACING.xs } });

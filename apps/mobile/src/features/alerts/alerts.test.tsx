@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 
 import { useDevState } from '../../../dev/fakes/devState';
 import { toTime } from '../../../test/builders';
+import { buildBoard } from '../../../test/railBuilders';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import type { Schemas } from '../../api/client';
 
@@ -23,7 +24,9 @@ function openPath(path: string, alerts = [DISRUPTION], thsrStatus = 'live') {
     { operator: 'TRA', liveStatus: 'live', updatedAt: toTime('08:00') },
     { operator: 'THSR', liveStatus: thsrStatus, updatedAt: null },
   ];
-  return renderApp(path, { routes: { '/alerts': { alerts, sources } } });
+  return renderApp(path, {
+    routes: { '/alerts': { alerts, sources }, '/boards/tra/1000': buildBoard() },
+  });
 }
 
 test('an alert shows its period', async () => {
@@ -63,4 +66,25 @@ test('the official notice opens its URL', async () => {
   await userEvent.press(await screen.findByRole('button', { name: 'Official notice' }));
 
   expect(openUrl).toHaveBeenCalledWith('https://example.com/notice');
+});
+
+test('the banner on Home opens the alerts', async () => {
+  await openPath('');
+
+  await userEvent.press(await screen.findByRole('button', { name: 'View' }));
+
+  expect(await screen.findByText('列車減速慢行。')).toBeOnTheScreen();
+});
+
+test.each([
+  ['names its station', { stopIds: ['TRA:1000'] }, 1],
+  ['covers its whole system', { stopIds: null }, 1],
+  ['names another station', { stopIds: ['TRA:1020'] }, 0],
+  ['covers another system', { operator: 'THSR', stopIds: null }, 0],
+])('a board with an alert that %s', async (_, overrides, expectedCount) => {
+  await openPath('stations/TRA:1000', [{ ...DISRUPTION, ...overrides }]);
+
+  await advanceTime(1000);
+
+  expect(screen.queryAllByText(/號誌故障/)).toHaveLength(expectedCount);
 });

@@ -12,6 +12,7 @@ import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
+import { useIsLargeText } from '../../theme/theme';
 import { CameraSheet } from './CameraSheet';
 import { DrivingPanel } from './DrivingPanel';
 import { DrivingToggle } from './DrivingToggle';
@@ -29,6 +30,8 @@ export function FreewayScreen(): ReactElement {
   const drivingDataQuery = useDrivingDataQuery();
   const carriageway = useCarriageway(query.data);
   const isDriving = useIsDriving();
+  // The road follows the driver, so its picker gives way when large text needs the height.
+  const hidesRoadPicker = useIsLargeText() && isDriving;
   const [isMapShown, setIsMapShown] = useState(false);
   const [cameraSegment, setCameraSegment] = useState<Segment>();
 
@@ -80,7 +83,7 @@ export function FreewayScreen(): ReactElement {
       toolbar={
         <>
           {isDriving && <DrivingPanel camerasQuery={drivingDataQuery} />}
-          {query.data && carriageway && (
+          {query.data && carriageway && !hidesRoadPicker && (
             <RoadPicker roads={query.data.roads} carriageway={carriageway} />
           )}
           <DataStatusBanner query={query} />

@@ -67,7 +67,7 @@ export function SegmentRow({
             nodeColor={trackColor}
             vehicle={hasDriver ? { icon: CarFront, isAtStop: true } : undefined}
           >
-            <View style={[styles.content, !isStacked && styles.inline]}>
+            <View style={isStacked ? styles.stacked : styles.inline}>
               <View style={!isStacked && styles.fill}>
                 <AppText variant="title">{formatSegmentName(segment)}</AppText>
                 <AppText variant="caption">
@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
   // The timeline's padding is meant for a leading column, which a segment does not have.
   row: { marginLeft: -SPACING.sm, columnGap: 0 },
   fill: { flex: 1 },
-  content: { minHeight: 52, alignItems: 'flex-start' },
-  inline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  stacked: { alignItems: 'flex-start', paddingVertical: SPACING.sm },
+  inline: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   cameraSlot: { width: TOUCH_TARGET, marginLeft: -SPACING.sm, marginRight: SPACING.xs },
 });

@@ -1,8 +1,8 @@
 import { showMessage } from '../../components/MessageBar';
-import { i18n } from '../../i18n/i18n';
 import type { Services } from '../../services/services';
 import type { PositionFix } from '../../services/tracking';
 import { MINUTE_MS } from '../../time/time';
+import { getTranslator } from '../settings/getTranslator';
 import { formatApproach } from './approachText';
 import type { CameraApproach } from './cameraRules';
 import { endDrive, getLastMovementMs, recordFix } from './driveRecording';
@@ -45,7 +45,8 @@ function followDriver(services: Services): () => void {
   const unsubscribeData = useDrivingData.subscribe((data) => {
     index = buildDrivingIndex(data);
   });
-  const notice = { title: i18n.t('freeway.driving.isOn'), body: i18n.t('freeway.driving.notice') };
+  const t = getTranslator();
+  const notice = { title: t('freeway.driving.isOn'), body: t('freeway.driving.notice') };
   const unsubscribeFixes = services.positionStream.subscribe(notice, (fix) =>
     handleFix(fix, index, services),
   );
@@ -60,10 +61,11 @@ function handleFix(fix: PositionFix, index: DrivingIndex, services: Services): v
   if (!drive) return;
   if (isIdle(drive, services)) {
     void endDrive(drive, getLastMovementMs(drive));
+    const t = getTranslator();
     services.notifications.show({
       ...NOTIFICATION,
-      title: i18n.t('freeway.driving.timedOut.title'),
-      body: i18n.t('freeway.driving.timedOut.body'),
+      title: t('freeway.driving.timedOut.title'),
+      body: t('freeway.driving.timedOut.body'),
     });
     return;
   }
@@ -79,10 +81,10 @@ function isIdle(drive: Drive, { clock }: Services): boolean {
 
 async function announceCamera(approach: CameraApproach, services: Services): Promise<void> {
   const { speech, haptics, notifications } = services;
-  const { t } = i18n;
+  const t = getTranslator();
   const { title, body, spokenText } = formatApproach(t, approach);
   // A driver cannot look at the screen, so this ignores the voice setting for trips.
-  speech.speak(spokenText, i18n.language === 'en' ? 'en-US' : 'zh-TW');
+  speech.speak(spokenText, t('common.languageCode') === 'en' ? 'en-US' : 'zh-TW');
   haptics.play('warning');
   notifications.show({ ...NOTIFICATION, title, body });
   if ((await notifications.getPermission()) !== 'granted') showMessage({ text: title });
