@@ -42,7 +42,7 @@ test('choosing a destination keeps the trains that stop there, at its fare', asy
 test('a failed seat source is stated', async () => {
   await openBoard({ seatSource: { liveStatus: 'unavailable', updatedAt: null } });
 
-  expect(screen.getByText('Seat availability is unavailable')).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t load seat availability')).toBeOnTheScreen();
 });
 
 test('consecutive car numbers form a range', () => {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Schemas } from '../../api/client';
 import { AppText } from '../../components/AppText';
@@ -23,6 +23,8 @@ const SEAT_TONES: Record<string, Tone> = {
   limited: 'warning',
   full: 'error',
 };
+// Below this window width, the destination and duration do not fit between the two times.
+const MIN_INLINE_WIDTH = 360;
 const RESERVED_CABINS = ['standard', 'business'] as const;
 const CABINS = ['standard', 'business', 'nonReserved'] as const;
 
@@ -41,7 +43,8 @@ export function ThsrRow({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const isStacked = useIsLargeText();
+  const { width } = useWindowDimensions();
+  const isStacked = useIsLargeText() || width < MIN_INLINE_WIDTH;
   const name = getName(t, destination);
   const train = [row.trainNo, formatStoppingType(t, row.stoppingType)].join(' ').trim();
   const duration = formatDuration(t, getMinutesBetween(row.scheduledTime, onwardStop.arrivalTime));

@@ -1,6 +1,7 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { CardList } from '../../components/CardList';
 import { DataStatusBanner } from '../../components/DataStatusBanner';
@@ -11,6 +12,8 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { getName, joinDetails } from '../../i18n/names';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screens';
+import { useIsLargeText } from '../../theme/theme';
+import { SPACING } from '../../theme/tokens';
 import { formatDate } from '../../time/format';
 import { getMidnightMs } from '../../time/time';
 import { useTrainQuery } from './queries';
@@ -27,6 +30,8 @@ const VISIBLE_EARLIER_STOP_COUNT = 4;
 export function TrainDetailScreen({ route }: ScreenProps<'TrainDetail'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  // At large text sizes the notes scroll with the stops, which they would otherwise crowd out.
+  const isLargeText = useIsLargeText();
   const query = useTrainQuery(route.params);
   const train = query.data;
   const riderStopIndex = train?.stops[Number(route.params.stopIndex)]?.stopIndex;
@@ -68,7 +73,7 @@ export function TrainDetailScreen({ route }: ScreenProps<'TrainDetail'>): ReactE
           <>
             <DataStatusBanner query={query} />
             <TrainSummaryCard train={train} riderStopIndex={riderStopIndex} />
-            <TrainNotes train={train} />
+            {!isLargeText && <TrainNotes train={train} />}
           </>
         )
       }
@@ -97,6 +102,7 @@ export function TrainDetailScreen({ route }: ScreenProps<'TrainDetail'>): ReactE
                   onPress={() => navigation.push('RailBoard', { stopId: stop.stopId })}
                 />
               )}
+              header={isLargeText && <TrainNotes train={detail} style={styles.notes} />}
               footer={<Footnote text={t('common.disclaimer')} />}
               onRefresh={query.refresh}
             />
@@ -113,3 +119,5 @@ export function TrainDetailScreen({ route }: ScreenProps<'TrainDetail'>): ReactE
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ notes: { marginBottom: SPACING.sm } });
