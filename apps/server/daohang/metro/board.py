@@ -32,6 +32,7 @@ from daohang.timetable.schemas import describe_route, describe_stop
 from daohang.timetable.timetable import Timetable
 
 ROWS_PER_SERVICE = 6
+WINDOW_SEC = 5400
 # A live countdown can belong to a train that was due this long ago.
 MAX_DELAY_SEC = 900
 # An occasional short working is listed from this long before it leaves.
@@ -48,10 +49,10 @@ def build_metro_board(
     arrivals: list[StopTime] = []
     # The line that the request names comes first.
     for line_stop in sorted(list_station_stops(dataset, stop), key=lambda item: item is not stop):
-        calls = timetable.list_stop_times(line_stop, start_at - MAX_DELAY_SEC, start_at + DAY_SEC)
+        regular_keys = list_regular_services(timetable, line_stop)
+        calls = list_board_calls(timetable, line_stop, regular_keys, start_at)
         ending_calls = [call for call in calls if call.is_last and call.arrival_at >= start_at]
         arrivals += ending_calls[:ROWS_PER_SERVICE]
-        regular_keys = list_regular_services(timetable, line_stop)
         for key, next_calls in group_next_calls(line_stop, calls, live, start_at).items():
             is_imminent = next_calls[0].expected_at < start_at + OCCASIONAL_SERVICE_WINDOW_SEC
             if key in regular_keys or is_imminent:
@@ -73,6 +74,20 @@ def build_metro_board(
     )
 
 
+def list_board_calls(
+    timetable: Timetable, stop: Stop, regular_keys: set[ServiceKey], start_at: float
+) -> list[StopTime]:
+    """Return the calls within `WINDOW_SEC`, or within a day if a regular service has none."""
+    calls = timetable.list_stop_times(stop, start_at - MAX_DELAY_SEC, start_at + WINDOW_SEC)
+    # An imminent call does not count, because a live source can still drop it.
+    later_patterns = {
+        call.pattern for call in calls if call.departure_at > start_at + MAX_DELAY_SEC
+    }
+    if regular_keys <= {get_service_key(stop, pattern) for pattern in later_patterns}:
+        return calls
+    return timetable.list_stop_times(stop, start_at - MAX_DELAY_SEC, start_at + DAY_SEC)
+
+
 def group_next_calls(
     stop: Stop, calls: list[StopTime], live: LivePredictions, start_at: float
 ) -> dict[ServiceKey, list[ExpectedCall]]:
@@ -89,7 +104,7 @@ def group_next_calls(
 def describe_service(
     timetable: Timetable, key: ServiceKey, stop_calls: list[StopTime], start_at: float
 ) -> MetroService:
-    calls = filter_service_calls(timetable, key, stop_calls)
+    calls = list(filter_service_calls(timetable, key, stop_calls))
     hours = find_service_hours(timetable, key, to_date(start_at - DAY_BOUNDARY_TIME))
     headway = find_headway(calls, hours, start_at)
     line = timetable.lines[key.route.details["line_id"]]

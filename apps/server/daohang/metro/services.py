@@ -1,6 +1,7 @@
 """Groups a stop's trains by line, direction and destination."""
 
 from collections import Counter
+from collections.abc import Iterable, Iterator
 from datetime import date
 from typing import NamedTuple
 
@@ -30,15 +31,15 @@ def get_service_key(stop: Stop, pattern: Pattern) -> ServiceKey:
 
 
 def filter_service_calls(
-    timetable: Timetable, key: ServiceKey, calls: list[StopTime]
-) -> list[StopTime]:
+    timetable: Timetable, key: ServiceKey, calls: Iterable[StopTime]
+) -> Iterator[StopTime]:
     """Return the departures of the service `key` among `calls`, which are at its stop."""
     patterns = {
         pattern
         for pattern, _ in timetable.list_calls(key.stop)
         if get_service_key(key.stop, pattern) == key
     }
-    return [call for call in calls if call.run.trip.pattern in patterns and not call.is_last]
+    return (call for call in calls if call.run.trip.pattern in patterns and not call.is_last)
 
 
 def list_regular_services(timetable: Timetable, stop: Stop) -> set[ServiceKey]:
@@ -60,19 +61,19 @@ def find_service_hours(
     timetable: Timetable, key: ServiceKey, service_date: date
 ) -> tuple[int, int] | None:
     """Return the instants of the first and the last train on `service_date`."""
-    calls = filter_service_calls(
-        timetable, key, timetable.list_day_stop_times(key.stop, service_date)
-    )
-    if not calls:
+    calls = timetable.list_day_stop_times(key.stop, service_date)
+    first = next(filter_service_calls(timetable, key, calls), None)
+    last = next(filter_service_calls(timetable, key, reversed(calls)), None)
+    if first is None or last is None:
         return None
     calendar = timetable.calendar
     is_holiday = calendar.is_holiday(service_date)
     day_type = HOLIDAY if is_holiday else calendar.get_schedule_weekday(service_date)
-    published_hours = calls[0].pattern.details.get(SERVICE_HOURS_KEY, {}).get(key.stop.id, [])
+    published_hours = first.pattern.details.get(SERVICE_HOURS_KEY, {}).get(key.stop.id, [])
     for day_types, first_time, last_time in published_hours:
         if day_type in day_types:
             return get_midnight(service_date) + first_time, get_midnight(service_date) + last_time
-    return calls[0].departure_at, calls[-1].departure_at
+    return first.departure_at, last.departure_at
 
 
 def find_headway(

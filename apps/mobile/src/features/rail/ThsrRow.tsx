@@ -102,7 +102,16 @@ export function ThsrRow({
         ))}
       </Row>
       {cars && <AppText variant="caption">{cars}</AppText>}
-      {fares.some(Boolean) && <AppText variant="caption">{joinDetails(t, fares)}</AppText>}
+      <Row wraps style={styles.fares}>
+        {fares.map(
+          (fare) =>
+            fare && (
+              <AppText key={fare} variant="caption">
+                {fare}
+              </AppText>
+            ),
+        )}
+      </Row>
     </Touchable>
   );
 }
@@ -110,5 +119,6 @@ export function ThsrRow({
 const styles = StyleSheet.create({
   row: { gap: 2, paddingHorizontal: 14, paddingVertical: SPACING.md },
   time: { flexShrink: 0 },
+  fares: { rowGap: 2 },
   badges: { marginVertical: SPACING.xs },
 });
