@@ -61,9 +61,12 @@ async def import_with_progress(
             sources, services.upstream, services.database, today, skip_current
         ):
             progress.advance(task_id)
-            status = f"{result.outcome} in {result.duration_sec:.1f} s"
-            print(f"{result.source_id}: {status}: {result.summary}")
             results.append(result)
+            if result.outcome != "empty":
+                status = f"{result.outcome} in {result.duration_sec:.1f} s"
+                print(f"{result.source_id}: {status}: {result.summary}")
+    if empty_ids := [result.source_id for result in results if result.outcome == "empty"]:
+        print(f"No usable data, so any stored data stays: {', '.join(empty_ids)}")
     imported_count = sum(result.outcome in ("imported", "unchanged") for result in results)
     duration_sec = sum(result.duration_sec for result in results)
     print(f"{imported_count} of {len(results)} sources are current after {duration_sec:.1f} s")

@@ -51,7 +51,7 @@ export function PlanCard({ plan, onPress }: { plan: Plan; onPress: () => void })
     </AppText>
   );
   return (
-    <Card style={isSelected && { backgroundColor: colors.primaryContainer }}>
+    <Card style={isSelected && { borderColor: colors.primary }}>
       <Touchable aria-label={sentence} onPress={onPress} style={styles.content}>
         <Row isSpread style={styles.heading}>
           <Row wraps style={styles.times}>
