@@ -1,6 +1,8 @@
 import { startDriving } from '../features/freeway/startDriving';
+import { getLanguage } from '../features/settings/getTranslator';
 import { startTracking } from '../features/tracking/startTracking';
 import { startWidgetSync } from '../features/widgets/startWidgetSync';
+import { i18n } from '../i18n/i18n';
 import type { Services } from '../services/services';
 import { hydrateStores } from '../storage/persistedStore';
 
@@ -10,6 +12,7 @@ import { hydrateStores } from '../storage/persistedStore';
  */
 export async function startControllers(services: Services): Promise<() => void> {
   await hydrateStores();
+  await i18n.changeLanguage(getLanguage());
   const stopFunctions = [startTracking, startDriving, startWidgetSync].map((start) =>
     start(services),
   );
