@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { TODAY } from '../fixtures';
+import { chooseInDevMenu, TODAY } from '../fixtures';
 import { captureScene } from './capture';
 
 const METRO_OPERATORS = [
@@ -26,13 +26,10 @@ async function zoom(page: Page, levelCount: number) {
   }
 }
 
-/** Double-taps beside Kaohsiung station, which stays in place while the map zooms in. */
-async function zoomToKaohsiung(page: Page) {
-  for (let index = 0; index < 5; index += 1) {
-    const { x, y } = (await page.getByLabel(/^(Kaohsiung, TRA|高雄.台鐵)/).boundingBox())!;
-    await page.mouse.dblclick(x - 3, y - 3);
-    await page.waitForTimeout(ZOOM_SETTLE_MS);
-  }
+async function showKaohsiung(page: Page) {
+  await chooseInDevMenu(page, 'Kaohsiung');
+  await locateRider(page);
+  await zoom(page, -3);
 }
 
 captureScene('map-island', { path: '/map' });
@@ -48,7 +45,7 @@ captureScene('map-taipei', {
   path: '/map',
   act: (page) => locateRider(page).then(() => zoom(page, -3)),
 });
-captureScene('map-kaohsiung', { path: '/map', act: zoomToKaohsiung });
+captureScene('map-kaohsiung', { path: '/map', act: showKaohsiung });
 captureScene('map-layers', { path: '/map', stores: ALL_LAYERS, act: locateRider });
 captureScene('map-layers-too-wide', { path: '/map', stores: ALL_LAYERS });
 captureScene('map-pin', {

@@ -51,7 +51,7 @@ export function MapScreen(): ReactElement {
 
   const showsTrains = useMapLayers(({ trains }) => trains);
   const trainsQuery = useTrainPositionsQuery(showsTrains);
-  const positions = showsTrains ? trainsQuery.data : undefined;
+  const positions = showsTrains && networkQuery.data ? trainsQuery.data : undefined;
   const trains = useMemo(
     () => (positions ? listTrains(positions, network.stations) : []),
     [positions, network],

@@ -25,8 +25,8 @@ import { useMapCamera } from './useMapCamera';
 
 const EMPTY: never[] = [];
 const CENTER = { x: 0, y: 0 };
-/** Nominal, so that a footer whose content changes does not move the camera. */
-const FOOTER_HEIGHT = 100;
+/** Of a footer or the zoom buttons. Nominal, so that a changing footer does not move the camera. */
+const CONTROLS_HEIGHT = 100;
 const LABEL_FONT_SIZE = 12;
 // Larger labels would leave room for almost none.
 const MAX_LABEL_SCALE = 1.4;
@@ -54,12 +54,13 @@ export function TransitMap({
 
   const { width, height } = useWindowDimensions();
   const [size, setSize] = useState<MapSize>({ width, height });
-  const footerInset = footer !== undefined && focusPositions.length > 0 ? FOOTER_HEIGHT : 0;
+  const avoidsControls =
+    focusPositions.length > 0 && (footer !== undefined || viewProps.isSchematic);
   const [camera, setCamera] = useMapCamera(
     focusPositions,
     size,
     topInset,
-    bottomInset + footerInset,
+    bottomInset + (avoidsControls ? CONTROLS_HEIGHT : 0),
   );
   const fontSize = LABEL_FONT_SIZE * Math.min(useFontScale(), MAX_LABEL_SCALE);
   // Real track has too many points to test each label against.

@@ -23,7 +23,8 @@ export function isMetroOperator(operator: Operator): boolean {
   return METRO_OPERATORS.includes(operator);
 }
 
-/** The systems drawn on `operator`'s metro map. */
+/** The systems drawn on `operator`'s metro map, starting with itself. */
 export function listMapOperators(operator: Operator): Operator[] {
-  return SHARED_MAPS.find((operators) => operators.includes(operator)) ?? [operator];
+  const shared = SHARED_MAPS.find((operators) => operators.includes(operator)) ?? [];
+  return [...new Set([operator, ...shared])];
 }
