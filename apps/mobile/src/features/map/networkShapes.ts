@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import type { Schemas } from '../../api/client';
 import { getName, joinPhrases } from '../../i18n/names';
 import type { MapLine, MapMarker } from '../../services/map';
+import { isPrimaryStop } from '../stations/primaryStop';
 import { showsMetroMarkers, type DetailLevel } from './detailLevel';
 import { isMetroOperator } from './metroSystems';
 
@@ -35,11 +36,6 @@ function getRank(station: Station): number {
   if (MAIN_STOP_IDS.includes(station.stopId)) return 0;
   if (station.operator === 'THSR') return 1;
   return station.isTransfer ? 2 : 3;
-}
-
-/** A metro transfer station has one stop for each line; the lowest ID represents it. */
-function isPrimaryStop({ stopId, operator, interchanges }: Station): boolean {
-  return interchanges.every((other) => other.operator !== operator || other.stopId > stopId);
 }
 
 /** Most important first. */
