@@ -8,6 +8,7 @@ from daohang.bikes.live import find_nearby_stations
 from daohang.bus.nearby import list_nearby_buses
 from daohang.context import Context
 from daohang.geo_parameters import PositionParameter
+from daohang.nearby import batch
 from daohang.nearby.schemas import NearbyDepartures
 from daohang.nearby.stations import find_stations
 from daohang.nearby.trains import find_station_trains
@@ -18,6 +19,7 @@ BIKE_STATION_COUNT = 3
 NEAREST_STATION_COUNT = 3
 
 router = APIRouter()
+router.include_router(batch.router)
 
 
 @router.get("/nearby-departures")

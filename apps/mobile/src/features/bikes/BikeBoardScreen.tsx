@@ -102,7 +102,7 @@ function BikeBoard({ header, position, onSearch }: BoardProps): ReactElement {
             header={
               stations.length > 0 && (
                 <View style={styles.map}>
-                  <BikeMap stations={stations} />
+                  <BikeMap stations={stations} riderPosition={position} />
                 </View>
               )
             }

@@ -1,4 +1,5 @@
 import Bike from 'lucide-react-native/icons/bike';
+import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { getName, joinPhrases } from '../../i18n/names';
 import { useAppNavigation } from '../../navigation/screens';
+import type { Position } from '../../services/location';
 import type { MapMarker } from '../../services/map';
 import { useAppTheme } from '../../theme/theme';
 import { TransitMap } from '../map/TransitMap';
@@ -17,10 +19,11 @@ interface Props {
   /** Nearest first; the view fits the first few. */
   stations: BikeStation[];
   selectedId?: string;
+  riderPosition?: Position;
 }
 
 /** Each marker shows how many bikes its station has. */
-export function BikeMap({ stations, selectedId }: Props): ReactElement {
+export function BikeMap({ stations, selectedId, riderPosition }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const navigation = useAppNavigation();
@@ -41,10 +44,20 @@ export function BikeMap({ stations, selectedId }: Props): ReactElement {
     };
   }
 
+  const markers = stations.map(createMarker);
+  if (riderPosition) {
+    markers.push({
+      ...riderPosition,
+      id: 'rider',
+      icon: Footprints,
+      colorHex: colors.primary,
+      accessibilityLabel: t('location.rider'),
+    });
+  }
   return (
     <Card style={styles.frame}>
       <TransitMap
-        markers={stations.map(createMarker)}
+        markers={markers}
         focusPositions={stations
           .slice(0, FOCUSED_STATION_COUNT)
           .map(({ lat, lon }) => ({ lat, lon }))}

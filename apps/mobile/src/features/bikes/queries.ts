@@ -1,9 +1,7 @@
 import { readData, type ApiClient, type Schemas } from '../../api/client';
-import { useApiQuery, type ApiQuery } from '../../api/useApiQuery';
+import { LIVE_REFRESH_INTERVAL_MS, useApiQuery, type ApiQuery } from '../../api/useApiQuery';
 import type { Position } from '../../services/location';
 import { roundPosition } from '../location/roundPosition';
-
-const REFRESH_INTERVAL_MS = 30_000;
 
 /** A station's counts, for its page, its card on Home and widgets. */
 export function loadBikeStation(api: ApiClient, id: string): Promise<Schemas['BikeStationDetail']> {
@@ -14,7 +12,7 @@ export function useBikeStationQuery(stationId: string): ApiQuery<Schemas['BikeSt
   return useApiQuery({
     key: ['bikeStation', stationId],
     load: (api) => loadBikeStation(api, stationId),
-    refreshIntervalMs: REFRESH_INTERVAL_MS,
+    refreshIntervalMs: LIVE_REFRESH_INTERVAL_MS,
     isPersisted: true,
   });
 }
@@ -24,7 +22,7 @@ export function useNearbyBikesQuery(position: Position): ApiQuery<Schemas['Nearb
   return useApiQuery({
     key: ['nearbyBikes', query],
     load: (api) => readData(api.GET('/bikes/nearby', { params: { query } })),
-    refreshIntervalMs: REFRESH_INTERVAL_MS,
+    refreshIntervalMs: LIVE_REFRESH_INTERVAL_MS,
     keepsPreviousData: true,
   });
 }

@@ -30,7 +30,7 @@ export function BusArrivalRow({
   const status = useBusStatus(estimate);
   const number = getRouteNumber(t, route);
   const direction = formatDirection(t, arrival);
-  const branch = branchZh && pickText(t, branchZh, branchEn);
+  const branch = branchZh !== null && branchZh !== route.number && pickText(t, branchZh, branchEn);
   return (
     <CountdownRow
       badge={<RouteBadge label={number} />}

@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
   box: {
     alignSelf: 'stretch',
     minHeight: 36,
+    marginVertical: SPACING.xs,
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,
     paddingVertical: 2,

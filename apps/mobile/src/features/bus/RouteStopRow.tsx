@@ -66,9 +66,12 @@ export function RouteStopRow(props: Props): ReactElement {
       ])}
       onPress={onPress}
     >
-      <Row isSpread wraps>
-        <AppText variant="title">{getName(t, stop)}</AppText>
-        <Row wraps gap="xs" style={styles.marks}>
+      <Row isSpread wraps style={styles.content}>
+        <Row wraps gap="xs" style={styles.group}>
+          <AppText variant="title">{getName(t, stop)}</AppText>
+          {distance && <StatusPill tone="primary" icon={Footprints} label={distance} />}
+        </Row>
+        <Row wraps gap="xs" style={styles.group}>
           {stop.railways.map((operator) => (
             <OperatorBadge key={operator} operator={operator} />
           ))}
@@ -84,7 +87,6 @@ export function RouteStopRow(props: Props): ReactElement {
               <AppText variant="captionBold">{plate}</AppText>
             </View>
           ))}
-          {distance && <StatusPill tone="primary" icon={Footprints} label={distance} />}
         </Row>
       </Row>
       {isStacked && <View style={styles.stackedStatus}>{statusBox}</View>}
@@ -93,7 +95,8 @@ export function RouteStopRow(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  marks: { flexShrink: 1 },
+  content: { paddingVertical: SPACING.xs },
+  group: { flexShrink: 1 },
   plate: { paddingHorizontal: SPACING.xs, paddingVertical: 1, borderWidth: 1, borderRadius: 4 },
   stackedStatus: { marginTop: SPACING.xs, marginBottom: SPACING.sm },
 });

@@ -92,6 +92,7 @@ function TimetableBody({ entries, serviceDate, nowMs }: BodyProps): ReactElement
           entry={entry}
           hasDeparted={hasDeparted(entry)}
           isNext={entry === nextEntry}
+          isTomorrow={formatIsoDate(entry.startMs) > serviceDate}
         />
       ))}
     </Card>
@@ -130,12 +131,14 @@ interface RowProps {
   entry: TimetableEntry;
   hasDeparted: boolean;
   isNext: boolean;
+  isTomorrow: boolean;
 }
 
-function EntryRow({ entry, hasDeparted, isNext }: RowProps): ReactElement {
+function EntryRow({ entry, hasDeparted, isNext, isTomorrow }: RowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { timeText, label, note } = entry;
+  const { timeText, label } = entry;
+  const note = joinDetails(t, [isTomorrow && t('bus.timetable.nextDay'), entry.note]);
   const state = hasDeparted ? t('bus.timetable.departed') : isNext && t('bus.timetable.next');
   return (
     <Row

@@ -21,7 +21,9 @@ export function getPatternLabel(t: TFunction, pattern: Schemas['BusPattern']): s
 }
 
 export function formatEndpoints(t: TFunction, route: BusRouteSummary): string {
-  return pickText(t, route.endpoints.join(' – '), route.endpointsEn.join(' – '));
+  // A loop starts and ends at one stop.
+  const joinNames = (names: string[]): string => [...new Set(names)].join(' – ');
+  return pickText(t, joinNames(route.endpoints), joinNames(route.endpointsEn));
 }
 
 /** "To Banqiao", or "Loop". */

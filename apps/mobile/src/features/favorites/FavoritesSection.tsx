@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SectionHeader } from '../../components/SectionHeader';
 import { useAppNavigation } from '../../navigation/screens';
+import { ServicesContext, useServices } from '../../services/services';
 import { useFontScale } from '../../theme/theme';
+import { createBatchingFetch } from './batchingFetch';
 import { describeFavorite } from './favoriteKinds';
 import { NoFavorites } from './NoFavorites';
 import { useFavorites } from './store';
@@ -16,6 +18,11 @@ export function FavoritesSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const favorites = useFavorites((state) => state.favorites);
+  const services = useServices();
+  const batchingServices = useMemo(
+    () => ({ ...services, fetch: createBatchingFetch(services) }),
+    [services],
+  );
   const flexBasis = MIN_TILE_WIDTH * useFontScale();
   const manage = {
     label: t('favorites.manage'),
@@ -30,13 +37,15 @@ export function FavoritesSection(): ReactElement {
       {favorites.length === 0 ? (
         <NoFavorites />
       ) : (
-        <View style={styles.grid}>
-          {favorites.map((favorite) => (
-            <View key={favorite.id} style={[styles.cell, { flexBasis }]}>
-              {describeFavorite(t, navigation, favorite).tile}
-            </View>
-          ))}
-        </View>
+        <ServicesContext value={batchingServices}>
+          <View style={styles.grid}>
+            {favorites.map((favorite) => (
+              <View key={favorite.id} style={[styles.cell, { flexBasis }]}>
+                {describeFavorite(t, navigation, favorite).tile}
+              </View>
+            ))}
+          </View>
+        </ServicesContext>
       )}
     </>
   );

@@ -1,8 +1,9 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { HSINCHU, TAIPEI } from '../../../test/builders';
+import { buildBikeStation } from '../../../test/busBuilders';
 import { buildBoard, buildDeparture } from '../../../test/railBuilders';
-import { renderApp } from '../../../test/renderApp';
+import { advanceTime, renderApp } from '../../../test/renderApp';
 import { addFavorite, useFavorites } from './store';
 
 function saveStations(...names) {
@@ -88,5 +89,40 @@ describe.each(['busStop', 'route', 'bike'])('a %s that has vanished', (type) => 
     await userEvent.press(await screen.findByRole('button', { name: 'Delete Old stop' }));
 
     expect(listSavedNames()).toEqual([]);
+  });
+});
+
+describe('with 12 favourites', () => {
+  function answerBatch(url) {
+    const responses = url.searchParams
+      .getAll('path')
+      .map((path) =>
+        path === '/bikes/stations/TPE0'
+          ? { status: 404, body: JSON.stringify({ code: 'notFound' }) }
+          : { status: 200, body: JSON.stringify(buildBikeStation()) },
+      );
+    return { responses };
+  }
+
+  beforeEach(() => {
+    for (let index = 0; index < 12; index++) {
+      addFavorite({ type: 'bike', refId: `TPE${index}`, nameZh: '單車站', nameEn: 'Bike station' });
+    }
+  });
+
+  test('Home makes one request for each refresh', async () => {
+    const api = await renderApp('', { routes: { '/batch': answerBatch } });
+
+    await advanceTime(45_000);
+
+    const paths = api.requests.map(({ pathname }) => pathname);
+    expect(paths.filter((path) => /^\/(batch|bikes)/.test(path))).toEqual(Array(3).fill('/batch'));
+  });
+
+  test('one that has vanished leaves the other cards live', async () => {
+    await renderApp('', { routes: { '/batch': answerBatch } });
+
+    expect(await screen.findByText('No longer served')).toBeOnTheScreen();
+    expect(screen.getAllByText('docks')).toHaveLength(11);
   });
 });

@@ -49,6 +49,7 @@ export const bus: typeof source = {
     arrivesAbout: 'Last stop about {{time}}',
     departed: 'Earlier',
     next: 'Next',
+    nextDay: 'After midnight',
     footnote: 'Times are scheduled departures from the first stop.',
     empty: {
       title: 'No scheduled trips today',

@@ -34,7 +34,7 @@ export const bus = {
       body: '這一站還沒有即時到站預估，所以顯示時刻表的時間，或依行車時間推估的時間。實際到站可能提早或延後，請提早候車。',
     },
     noStop: {
-      title: '這一站暫時不停靠',
+      title: '有站牌暫時不停靠',
       body: '因為交通管制、施工或活動改道，公車目前不停靠標示的站牌。請改到前後站候車，並留意業者公告。',
     },
   },
@@ -47,6 +47,7 @@ export const bus = {
     arrivesAbout: '約 {{time}} 抵達終點',
     departed: '已過發車時間',
     next: '下一班',
+    nextDay: '隔日',
     footnote: '時間為起站的表定發車時間',
     empty: {
       title: '今天沒有表定班次',

@@ -5,5 +5,5 @@ export const nearby = {
   allBikes: '更多',
   showAll: '顯示全部 {{count}} 班',
   showFewer: '收合',
-  nothingInRange: '500 公尺內目前沒有即將出發的班次，以下是最近的車站。',
+  nothingInRange: '500 公尺內暫無班次，以下是最近的車站。',
 };
