@@ -19,6 +19,7 @@ import { RADIUS, SPACING } from '../../theme/tokens';
 import { AlertsBanner } from '../alerts/AlertsBanner';
 import { AlertsButton } from '../alerts/AlertsButton';
 import { FavoritesSection } from '../favorites/FavoritesSection';
+import { DrivingBanner } from '../freeway/DrivingBanner';
 import { NearbySection } from '../nearby/NearbySection';
 import { AdBanner } from '../premium/AdBanner';
 import { useHomeSections, type HomeSection } from '../premium/useHomeSections';
@@ -56,6 +57,7 @@ export function HomeScreen(): ReactElement {
       }
     >
       <ScrollContent onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+        <DrivingBanner />
         <SearchButtons />
         {sectionNames.map((name) => {
           const Section = SECTIONS[name];
