@@ -1,5 +1,4 @@
 import Bike from 'lucide-react-native/icons/bike';
-import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -49,9 +48,8 @@ export function BikeMap({ stations, selectedId, riderPosition }: Props): ReactEl
     markers.push({
       ...riderPosition,
       id: 'rider',
-      icon: Footprints,
-      colorHex: colors.primary,
-      accessibilityLabel: t('location.rider'),
+      isSelected: true,
+      accessibilityLabel: t('map.yourLocation'),
     });
   }
   return (

@@ -5,7 +5,6 @@ export const location: typeof source = {
   body: 'Allow location, or search for a stop instead.',
   allow: 'Allow location',
   openSettings: 'Open settings',
-  rider: 'Your location',
   searchInstead: 'Search instead',
   noFix: {
     title: 'Couldn’t find where you are',

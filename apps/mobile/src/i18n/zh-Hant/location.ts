@@ -3,7 +3,6 @@ export const location = {
   body: '允許定位，或直接搜尋站名。',
   allow: '允許定位',
   openSettings: '前往系統設定',
-  rider: '你的位置',
   searchInstead: '改用搜尋',
   noFix: {
     title: '找不到你的位置',
