@@ -3,6 +3,7 @@ import pytest
 from tests.builders import parse_time
 
 TAIPEI_MAIN = "lat=25.0466&lon=121.5175"
+WENHU_LINE_STATION = "lat=24.9982&lon=121.5794"
 YUSHAN = "lat=23.47&lon=120.957"
 
 
@@ -36,6 +37,14 @@ def test_metro_transfer_station_lists_both_directions_of_each_line(api):
         if item["station"]["stopId"] == "TRTC:BL12"
     ]
     assert sorted(line_names) == ["BL", "BL", "R", "R"]
+
+
+def test_headway_line_without_countdown_gives_its_headway(api):
+    api.fake.fault = "serverError"
+
+    [direction, *_] = list_directions(get_nearby(api, WENHU_LINE_STATION), "TRTC")
+
+    assert direction["trains"][0]["headway"] is not None
 
 
 def test_timetable_only_train_is_not_live(api):

@@ -5,8 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Row';
 import { StatusPill } from '../../components/StatusPill';
+import { useFontScale } from '../../theme/theme';
 import { formatClosure, formatCount, getCountColor, type BikeStation } from './bikeText';
 
+const MIN_COLUMN_WIDTH = 42;
 const COLUMNS = ['bikes', 'eBikes', 'docks'] as const;
 
 /** Bikes, e-bikes and docks side by side, or why the station has none to offer. */
@@ -18,6 +20,7 @@ export function BikeCounts({
   isLarge?: boolean;
 }): ReactElement {
   const { t } = useTranslation();
+  const minWidth = MIN_COLUMN_WIDTH * useFontScale();
   const closure = formatClosure(t, station);
   if (closure) return <StatusPill tone="error" label={closure} />;
   return (
@@ -26,7 +29,7 @@ export function BikeCounts({
         // Most stations have no e-bike, which is no cause for a warning.
         const eBikeColor = station.eBikes ? 'success' : 'onSurfaceVariant';
         return (
-          <View key={column} style={styles.column}>
+          <View key={column} style={[styles.column, { minWidth }]}>
             <AppText
               variant={isLarge ? 'hero' : 'header'}
               color={column === 'eBikes' ? eBikeColor : getCountColor(station[column])}
@@ -43,5 +46,5 @@ export function BikeCounts({
 
 const styles = StyleSheet.create({
   largeRow: { alignSelf: 'stretch', justifyContent: 'space-around' },
-  column: { minWidth: 40, alignItems: 'center' },
+  column: { alignItems: 'center' },
 });

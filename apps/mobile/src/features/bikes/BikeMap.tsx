@@ -12,7 +12,7 @@ import { useAppTheme } from '../../theme/theme';
 import { TransitMap } from '../map/TransitMap';
 import { formatSpokenCounts, getCountColor, type BikeStation } from './bikeText';
 
-const FOCUSED_STATION_COUNT = 7;
+const FOCUSED_STATION_COUNT = 4;
 
 interface Props {
   /** Nearest first; the view fits the first few. */

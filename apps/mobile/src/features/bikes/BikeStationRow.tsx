@@ -8,8 +8,8 @@ import { Touchable } from '../../components/Touchable';
 import { formatDistance } from '../../geo/distance';
 import { getName, joinDetails, joinPhrases } from '../../i18n/names';
 import { useAppNavigation } from '../../navigation/screens';
-import { useIsLargeText } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
+import { useStacksColumns } from '../../theme/useStacksColumns';
 import { BikeCounts } from './BikeCounts';
 import { formatSpokenCounts, getOperatorName } from './bikeText';
 
@@ -20,7 +20,7 @@ export function BikeStationRow({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isStacked = useIsLargeText();
+  const isStacked = useStacksColumns();
   const name = getName(t, station);
   const distance = formatDistance(t, station.distanceM);
   return (

@@ -7,7 +7,6 @@ import { useAppNavigation } from '../../navigation/screens';
 import { BusStatusLabel } from './BusStatusLabel';
 import { formatDirection, getRouteNumber } from './busText';
 import { CountdownRow } from './CountdownRow';
-import { RouteBadge } from './RouteBadge';
 import { useBusStatus } from './useBusStatus';
 
 type BusArrival = Schemas['BusArrival'];
@@ -33,7 +32,7 @@ export function BusArrivalRow({
   const branch = branchZh !== null && branchZh !== route.number && pickText(t, branchZh, branchEn);
   return (
     <CountdownRow
-      badge={<RouteBadge label={number} />}
+      badge={{ label: number }}
       title={direction}
       subtitle={joinDetails(t, [branch, stopText ?? estimate.plate])}
       countdown={<BusStatusLabel status={status} />}

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Row';
 import { Touchable } from '../../components/Touchable';
-import { useIsLargeText } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
+import { useStacksColumns } from '../../theme/useStacksColumns';
+import { isLongRouteLabel, RouteBadge, type RouteBadgeProps } from './RouteBadge';
 
 interface Props {
-  badge: ReactElement;
+  badge: RouteBadgeProps;
   title: string;
   subtitle?: string;
   countdown: ReactElement;
@@ -18,10 +19,10 @@ interface Props {
   onPress: () => void;
 }
 
-/** A route, where it goes and when. At large text sizes the names get a line of their own. */
+/** A route, where it goes and when. Where space is short, the names get a line of their own. */
 export function CountdownRow(props: Props): ReactElement {
   const { badge, title, subtitle, countdown, note, accessibilityLabel, onPress } = props;
-  const isStacked = useIsLargeText();
+  const isStacked = useStacksColumns() || isLongRouteLabel(badge.label);
   const names = (
     <View style={!isStacked && styles.fill}>
       <AppText variant="title">{title}</AppText>
@@ -31,7 +32,7 @@ export function CountdownRow(props: Props): ReactElement {
   return (
     <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.row}>
       <Row gap="md" isSpread>
-        {badge}
+        <RouteBadge {...badge} />
         {!isStacked && names}
         <View style={[styles.times, !isStacked && styles.timesColumn]}>
           {countdown}

@@ -1,26 +1,36 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { LineBadge } from '../../components/LineBadge';
-import { useFontScale } from '../../theme/theme';
 
-const MAX_LARGE_LABEL_LENGTH = 5;
-const MIN_HEIGHT = 32;
-const MAX_WIDTH = 104;
+// In Latin characters.
+const MAX_LARGE_LABEL_WIDTH = 9;
+const MAX_INLINE_LABEL_WIDTH = 12;
 
-/** A route's number at the start of a row. A long name is smaller, to leave room for the rest. */
-export function RouteBadge({
-  label,
-  colorHex,
-}: {
+/** A Chinese character is as wide as two Latin ones. */
+function measureLabelWidth(label: string): number {
+  return label.replace(/[\u4e00-\u9fff]/g, '..').length;
+}
+
+/** Whether the route is named rather than numbered, so that it needs a line of its own. */
+export function isLongRouteLabel(label: string): boolean {
+  return measureLabelWidth(label) > MAX_INLINE_LABEL_WIDTH;
+}
+
+export interface RouteBadgeProps {
   label: string;
   colorHex?: string;
-}): ReactElement {
+}
+
+export function RouteBadge(props: RouteBadgeProps): ReactElement {
+  const isLarge = measureLabelWidth(props.label) <= MAX_LARGE_LABEL_WIDTH;
   return (
     <LineBadge
-      label={label}
-      colorHex={colorHex}
-      isLarge={label.length <= MAX_LARGE_LABEL_LENGTH}
-      style={{ minHeight: MIN_HEIGHT, maxWidth: MAX_WIDTH * useFontScale() }}
+      {...props}
+      isLarge={isLarge}
+      style={[styles.badge, isLongRouteLabel(props.label) && styles.long]}
     />
   );
 }
+
+const styles = StyleSheet.create({ badge: { minHeight: 32 }, long: { flexShrink: 1 } });

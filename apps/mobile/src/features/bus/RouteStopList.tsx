@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { CardList } from '../../components/CardList';
 import { Footnote } from '../../components/Footnote';
+import { useFontScale } from '../../theme/theme';
 import { useRiderLocation } from '../location/useRiderLocation';
 import { findNearestRow, type RouteRow } from './routeRows';
 import { RouteStopRow } from './RouteStopRow';
 
 // The list opens with this many earlier stops in view, where the approaching bus is.
-const PRECEDING_ROW_COUNT = 4;
+const PRECEDING_ROW_COUNT = 3;
 
 interface Props {
   rows: RouteRow[];
@@ -27,7 +28,8 @@ export function RouteStopList(props: Props): ReactElement {
   const nearest = findNearestRow(rows, position);
   const linkedRow = rows.find(({ stop }) => stop.stopId === stopId);
   const highlightedRow = linkedRow ?? nearest?.row;
-  const initialIndex = highlightedRow ? rows.indexOf(highlightedRow) - PRECEDING_ROW_COUNT : 0;
+  const precedingCount = Math.floor(PRECEDING_ROW_COUNT / useFontScale());
+  const initialIndex = highlightedRow ? rows.indexOf(highlightedRow) - precedingCount : 0;
   return (
     <CardList
       // The first fix can arrive after the list; later ones must not move it.

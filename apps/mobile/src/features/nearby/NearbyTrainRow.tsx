@@ -10,7 +10,6 @@ import { formatClockTime, getMinutesBetween } from '../../time/time';
 import { useClockValue } from '../../time/useClockValue';
 import { formatHeadway } from '../bus/busStatus';
 import { CountdownRow } from '../bus/CountdownRow';
-import { RouteBadge } from '../bus/RouteBadge';
 import type { NearbyTrainItem } from './nearbyItems';
 
 export function NearbyTrainRow({ item }: { item: NearbyTrainItem }): ReactElement {
@@ -31,12 +30,7 @@ export function NearbyTrainRow({ item }: { item: NearbyTrainItem }): ReactElemen
     following && t('bus.following', { time: formatClockTime(following.departureTime) });
   return (
     <CountdownRow
-      badge={
-        <RouteBadge
-          label={pickText(t, route.shortNameZh, route.shortNameEn)}
-          colorHex={route.colorHex}
-        />
-      }
+      badge={{ label: pickText(t, route.shortNameZh, route.shortNameEn), colorHex: route.colorHex }}
       title={title}
       subtitle={stationText}
       countdown={
