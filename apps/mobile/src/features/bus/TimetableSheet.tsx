@@ -39,9 +39,7 @@ export function TimetableSheet({ route, direction, patternId, onClose }: Props):
   return (
     <Sheet title={t('bus.timetable.title')} onClose={onClose}>
       <Row isSpread wraps>
-        <AppText variant="title">
-          {joinDetails(t, [formatDirection(t, direction), formatDate(t, nowMs)])}
-        </AppText>
+        <AppText variant="title">{formatDirection(t, direction)}</AppText>
         {timetable?.isHolidaySchedule && (
           <StatusPill tone="warning" label={t('bus.timetable.holiday')} />
         )}
@@ -112,7 +110,7 @@ function TimetableBody({ entries, serviceDate, nowMs }: BodyProps): ReactElement
       {shownEntries.length > 0 && (
         <>
           <SectionHeader
-            title={t('time.today')}
+            title={joinDetails(t, [t('time.today'), formatDate(t, nowMs)])}
             action={
               shownEntries.length < todayEntries.length
                 ? { label: t('bus.timetable.showEarlier'), onPress: () => setShowsDeparted(true) }

@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, minHeight: 116, padding: 14 },
   title: { marginBottom: 6 },
   // The name stays beside a badge that leaves it this much room.
-  name: { flexGrow: 1, flexBasis: 96 },
+  name: { flexGrow: 1, flexBasis: 80 },
   skeleton: { gap: SPACING.sm },
 });
