@@ -1,20 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Schemas } from '../../api/client';
 import { CardSection } from '../../components/CardSection';
 import { measureDistanceM } from '../../geo/distance';
 import { LocationPrompt } from '../location/LocationPrompt';
 import { useRiderLocation } from '../location/useRiderLocation';
+import { isPrimaryStop } from '../stations/primaryStop';
 import { useNetworkQuery } from '../stations/queries';
 import { StationRow, type StationSummary } from '../stations/StationRow';
 
 const NEAREST_COUNT = 4;
-
-/** A metro transfer station has one stop for each of its lines. */
-function isFirstStopOfStation({ operator, stopId, interchanges }: Schemas['Station']): boolean {
-  return !interchanges.some((other) => other.operator === operator && other.stopId < stopId);
-}
 
 export function NearestStations({
   onSelect,
@@ -27,7 +22,7 @@ export function NearestStations({
   const stations = useNetworkQuery().data?.stations ?? [];
   if (!position) return <LocationPrompt location={location} />;
   const nearest = stations
-    .filter(isFirstStopOfStation)
+    .filter(isPrimaryStop)
     .map((station) => ({ station, distanceM: measureDistanceM(position, station) }))
     .sort((first, second) => first.distanceM - second.distanceM)
     .slice(0, NEAREST_COUNT);
