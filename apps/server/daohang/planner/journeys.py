@@ -86,17 +86,18 @@ class Journey:
 
     @cached_property
     def id(self) -> UUID:
-        """Identify the first and last run by schedule, so that delays and imports keep the ID.
+        """Identify the journey by its scheduled times, so that delays and imports keep the ID.
 
-        The runs between them are left out: a later search may fill the same slack differently.
+        Stops and connecting runs are left out: another search may break a tie differently.
         """
         if not self.segments:
             return uuid5(NAMESPACE_URL, f"{self.depart_at} {self.walk_m}")
-        ends = [
-            (call.pattern.route.id, call.run.trip.train_no, call.stop.id, call.departure_at)
-            for call in (self.segments[0].board, self.segments[-1].alight)
-        ]
-        return uuid5(NAMESPACE_URL, f"{self.ride_count} {ends}")
+        first, last = self.segments[0], self.segments[-1]
+        times = (self.depart_at - first.delay_sec, self.arrive_at - last.delay_sec)
+        if self.ride_count > 1:
+            return uuid5(NAMESPACE_URL, f"{times} {self.ride_count}")
+        trip = first.board.run.trip
+        return uuid5(NAMESPACE_URL, f"{times} {trip.pattern.route.id} {trip.train_no}")
 
     @cached_property
     def fares(self) -> list[Fare | None]:

@@ -11,6 +11,8 @@ MAX_OPTION_COUNT = 5
 
 # How much of a rival's lead at one end of the trip offsets a journey's lead at the other.
 LEAD_OFFSET_FACTOR = 0.25
+# Between variations of one trip, such as chasing a coach by train, the plain one is preferred.
+SIMILAR_EFFORT_FACTOR = 2
 
 
 class Criterion(NamedTuple):
@@ -33,6 +35,7 @@ MAX_DURATION_FACTOR = 3
 DURATION_MARGIN_SEC = 900
 MIN_LEAD_SEC = 60
 MIN_WALK_SAVING_M = 300
+MAX_EXTRA_WALK_M = 700
 CRITERIA = (
     Criterion("fewestTransfers", lambda journey: max(journey.ride_count, 1), 1, 1.5),
     Criterion("cheapest", get_whole_fare, 15, MAX_DURATION_FACTOR),
@@ -42,7 +45,7 @@ MIN_SAVING_RATIO = 0.15
 
 
 def measure_cost_sec(journey: Journey) -> float:
-    return journey.duration_sec + journey.effort_sec
+    return journey.duration_sec + SIMILAR_EFFORT_FACTOR * journey.effort_sec
 
 
 def measure_lead_sec(journey: Journey, other: Journey) -> int:
@@ -62,7 +65,7 @@ def drop_dominated(journeys: list[Journey], rivals: Collection[Journey]) -> list
 
 
 def list_regular_options(journeys: list[Journey]) -> list[Journey]:
-    """Return the journeys that earn a place by their times: one for each main run."""
+    """Return the journeys that their times justify: one for each main run."""
     options: dict[Run | None, Journey] = {}
     for journey in sorted(drop_dominated(journeys, journeys), key=lambda item: item.duration_sec):
         if not any(is_no_better(journey, option) for option in options.values()):
@@ -131,11 +134,13 @@ def find_fastest(options: list[Journey], is_backward: bool) -> Journey:
 
 
 def find_best(criterion: Criterion, journeys: list[Journey], fastest: Journey) -> Journey | None:
-    """Return the journey that saves most over `fastest` without taking too long, if any."""
+    """Return the journey that saves most over `fastest` within the time and walk limits."""
     max_duration_sec = fastest.duration_sec * criterion.max_duration_factor + DURATION_MARGIN_SEC
+    max_walk_m = fastest.walk_m + MAX_EXTRA_WALK_M
     best = fastest
     for journey in sorted(journeys, key=measure_cost_sec):
-        if journey.duration_sec <= max_duration_sec and is_saving(criterion, journey, best):
+        is_acceptable = journey.duration_sec <= max_duration_sec and journey.walk_m <= max_walk_m
+        if is_acceptable and is_saving(criterion, journey, best):
             best = journey
     return None if best is fastest else best
 

@@ -146,3 +146,24 @@ def test_hop_on_tour_bus_is_not_planned():
     tour = specify_trip("臺北觀光巴士紅線", "bus", ("A", "08:10"), ("B", "08:30"))
 
     assert search_plans(build_network(ROAD, tour), "A", "B", "08:00").plans == []
+
+
+def test_coach_is_boarded_at_the_origin_rather_than_chased_by_train():
+    network = build_network(
+        POSITIONS | {"Terminal": (-20, 0), "Stop": (30_020, 0), "Lake": (90_000, 0)},
+        specify_trip("coach", "coach", ("Terminal", "08:10"), ("Stop", "08:50"), ("Lake", "10:00")),
+        specify_trip("train", "tra", ("TRA:A", "08:20"), ("TRA:M", "08:40")),
+    )
+
+    assert list_routes(search_plans(network, build_point(-10), "Lake", "08:00")) == [["coach"]]
+
+
+def test_extra_ride_after_the_same_train_is_not_a_second_option():
+    network = build_network(
+        POSITIONS | {"Station": (70_020, 0), "Door": (70_500, 0)},
+        specify_trip("train", "tra", ("TRA:A", "08:10"), ("TRA:M", "08:40")),
+        specify_trip("branch", "tra", ("TRA:M", "08:45"), ("TRA:B", "09:20")),
+        specify_trip("bus", "bus", ("Station", "09:30"), ("Door", "09:33")),
+    )
+
+    assert list_routes(search_plans(network, "TRA:A", "Door", "08:00")) == [["train", "branch"]]
