@@ -64,6 +64,18 @@ captureScene('tracking-end', {
   path: METRO_PLAN,
   act: (page) => startTrip(page).then(() => press(page, /End trip|結束行程/)),
 });
+captureScene('tracking-finished', {
+  path: METRO_PLAN,
+  async act(page) {
+    await startTrip(page);
+    await press(page, /End trip|結束行程/);
+    await press(page, /End and save|結束並儲存/);
+  },
+});
+captureScene('tracking-walking', {
+  path: '/plan?origin=25.0455,121.5255&destination=TRA:3300',
+  act: startTrip,
+});
 captureScene('tracking-denied', {
   path: METRO_PLAN,
   stores: { dev: { locationPermission: 'blocked' } },

@@ -22,6 +22,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { joinDetails } from '../../i18n/names';
 import { useAppNavigation } from '../../navigation/screens';
 import { useServices } from '../../services/services';
+import { useIsLargeText } from '../../theme/theme';
 import { formatClockTime, getMinutesBetween } from '../../time/time';
 import { useClockValue } from '../../time/useClockValue';
 import { ConfirmSheet } from '../history/ConfirmSheet';
@@ -62,6 +63,8 @@ function TripActions({ onEnd }: { onEnd: () => void }): ReactElement {
   const { t } = useTranslation();
   const { speech } = useServices();
   const { isEnabled } = useVoice();
+  const showsIcons = !useIsLargeText();
+  const voiceIcon = isEnabled ? Volume2 : VolumeX;
   const toggleVoice = (): void => {
     useVoice.setState({ isEnabled: !isEnabled });
     speakIfEnabled(speech, t, t('tracking.voice.enabled'));
@@ -70,14 +73,14 @@ function TripActions({ onEnd }: { onEnd: () => void }): ReactElement {
     <BottomBar>
       <ActionButton
         variant="secondary"
-        icon={isEnabled ? Volume2 : VolumeX}
+        icon={showsIcons ? voiceIcon : undefined}
         label={t(isEnabled ? 'tracking.voice.on' : 'tracking.voice.off')}
         onPress={toggleVoice}
         style={{ flex: 1 }}
       />
       <ActionButton
         variant="destructive"
-        icon={Square}
+        icon={showsIcons ? Square : undefined}
         label={t('tracking.end.label')}
         onPress={onEnd}
         style={{ flex: 1 }}
