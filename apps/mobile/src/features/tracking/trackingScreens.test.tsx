@@ -172,3 +172,13 @@ describe('a stop of a bus route', () => {
     expect(await screen.findByText(/^To Taipei Main · Arrive 08:1/)).toBeOnTheScreen();
   });
 });
+
+test('ending a trip removes its banner', async () => {
+  await startPlan([buildLineLeg(['08:03', '08:13'])]);
+  expect(screen.getByText('Local 123 leaves in 3 min')).toBeOnTheScreen();
+
+  await press('End trip');
+  await press('End and save');
+
+  expect(screen.queryByText('Local 123 leaves in 3 min')).toBeNull();
+});

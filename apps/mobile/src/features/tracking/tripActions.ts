@@ -2,7 +2,7 @@ import type { Services } from '../../services/services';
 import type { PositionFix } from '../../services/tracking';
 import { saveRecord } from '../history/storage';
 import { getTranslator } from '../settings/getTranslator';
-import { clearAlerts, syncAlerts } from './alertDelivery';
+import { clearAlerts, syncAlerts, useAlertBanner } from './alertDelivery';
 import { forecastLegs } from './forecast';
 import { listEstimatedPoints, listMeasuredPoints } from './points';
 import { applyFix, applyTime, createProgress } from './progress';
@@ -21,6 +21,8 @@ export function endTrip(services: Services): void {
   const { points } = useTripPoints.getState();
   void saveRecord(buildTripRecord(trip, progress, points, progress.endedAtMs ?? nowMs));
   clearAlerts(services, 'trip', nowMs);
+  // An arrival's banner stays; any other is about a ride that the rider has given up.
+  if (progress.endedAtMs === null) useAlertBanner.setState({ alert: null });
   useActiveTrip.setState({ trip: null });
   useTripProgress.setState({ progress: null });
   useTripPoints.setState({ points: [] });
