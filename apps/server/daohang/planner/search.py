@@ -16,7 +16,7 @@ from daohang.planner.options import (
     drop_dominated,
     list_regular_options,
 )
-from daohang.planner.paths import MAX_RIDE_COUNT, NO_TIME_LIMIT, Path, PathFinder
+from daohang.planner.paths import NO_TIME_LIMIT, Path, PathFinder
 from daohang.planner.schemas import WalkingSpeed
 from daohang.timetable.enums import TransitMode
 
@@ -24,6 +24,8 @@ MAX_STEP_COUNT = 10
 # A search for a known plan goes on for longer, because a delay may have moved it down the list.
 MAX_REOPEN_STEP_COUNT = 16
 LIKELY_INTERVAL_SEC = 3700
+# A later step may add one ride to the last step's best journey, up to this many.
+LIKELY_RIDE_COUNT = 4
 LOW_WALK_MARGIN_M = 250
 LONG_WALK_M = 700
 
@@ -60,9 +62,10 @@ class Search:
             # The next journey is usually much like the last, and a search for that is cheap.
             best = min(rivals, key=lambda journey: journey.duration_sec)
             likely_time = self._get_near_time(best) + best.duration_sec + LIKELY_INTERVAL_SEC
-            paths = finder.find_tight_paths(
-                self.sign, time, likely_time, min(best.ride_count + 1, MAX_RIDE_COUNT)
-            ) or finder.find_tight_paths(self.sign, time, time_limit)
+            max_ride_count = max(best.ride_count, min(best.ride_count + 1, LIKELY_RIDE_COUNT))
+            paths = finder.find_tight_paths(self.sign, time, likely_time, max_ride_count)
+            if not paths:
+                paths = finder.find_tight_paths(self.sign, time, time_limit, max_ride_count)
 
     def _to_search_time(self, instant: int) -> int:
         return self.sign * (instant - self.network.epoch)
