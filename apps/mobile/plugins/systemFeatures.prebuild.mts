@@ -56,12 +56,10 @@ await test('the Android launcher activity declares its shortcuts', () => {
 });
 
 await test('each Android shortcut opens its deep link', () => {
-  assert.deepEqual(listMatches(readText(`${RESOURCES}/xml/shortcuts.xml`), /android:data="(.*?)"/g), [
-    'daohang://search',
-    'daohang://favorites',
-    'daohang://nearby',
-    'daohang://bikes',
-  ]);
+  assert.deepEqual(
+    listMatches(readText(`${RESOURCES}/xml/shortcuts.xml`), /android:data="(.*?)"/g),
+    ['daohang://search', 'daohang://favorites', 'daohang://nearby', 'daohang://bikes'],
+  );
 });
 
 await test('the Android shortcuts have Chinese labels', () => {
@@ -72,7 +70,10 @@ await test('the Android shortcuts have Chinese labels', () => {
 });
 
 await test('iOS has a small and a medium widget', () => {
-  assert.match(readText('ios/ExpoWidgetsTarget/NextDepartures.swift'), /\.systemSmall, \.systemMedium/);
+  assert.match(
+    readText('ios/ExpoWidgetsTarget/NextDepartures.swift'),
+    /\.systemSmall, \.systemMedium/,
+  );
 });
 
 await test('Android has the widget', () => {

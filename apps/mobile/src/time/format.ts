@@ -31,3 +31,8 @@ export function formatDuration(t: TFunction, durationMin: number): string {
   if (hours === 0) return t('time.minutes', { minutes });
   return minutes === 0 ? t('time.hours', { hours }) : t('time.hoursMinutes', { hours, minutes });
 }
+
+/** "10–15", or "10" when both ends are equal. */
+export function formatRange(minimum: number, maximum: number): string {
+  return minimum === maximum ? String(minimum) : `${minimum}–${maximum}`;
+}

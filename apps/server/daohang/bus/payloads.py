@@ -4,7 +4,7 @@ from datetime import date
 
 from msgspec import field
 
-from daohang.tdx.payloads import ClockTime, Name, Payload, Position
+from daohang.tdx.payloads import ClockTime, Name, Payload, Position, ServiceDayPayload
 
 UNKNOWN_DIRECTION = 255
 
@@ -58,17 +58,6 @@ class ShapePayload(Payload):
     geometry: str
     sub_route_uid: str | None = field(name="SubRouteUID", default=None)
     direction: int | None = None
-
-
-class ServiceDayPayload(Payload):
-    monday: bool = False
-    tuesday: bool = False
-    wednesday: bool = False
-    thursday: bool = False
-    friday: bool = False
-    saturday: bool = False
-    sunday: bool = False
-    national_holidays: bool | None = None
 
 
 class DatePeriodPayload(Payload):

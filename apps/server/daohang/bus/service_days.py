@@ -4,8 +4,9 @@ from collections.abc import Sequence
 from datetime import date, timedelta
 from typing import NamedTuple
 
-from daohang.bus.payloads import ServiceDayPayload, SpecialDayPayload
+from daohang.bus.payloads import SpecialDayPayload
 from daohang.clock import list_dates
+from daohang.tdx.payloads import ServiceDayPayload
 
 EVERY_WEEKDAY = tuple(range(7))
 CANCELLED_STATUS = 2
@@ -23,14 +24,6 @@ class ServiceDays(NamedTuple):
     is_exclusive: bool = False
 
 
-def list_weekdays(flags: ServiceDayPayload) -> tuple[int, ...]:
-    values = (
-        *(flags.monday, flags.tuesday, flags.wednesday, flags.thursday, flags.friday),
-        *(flags.saturday, flags.sunday),
-    )
-    return tuple(weekday for weekday, value in enumerate(values) if value)
-
-
 def parse_service_days(
     flags: ServiceDayPayload | None, special_days: Sequence[SpecialDayPayload], first_date: date
 ) -> ServiceDays:
@@ -44,7 +37,7 @@ def parse_service_days(
             dates.update(list_dates(max(period.start_date, first_date), last_date))
     weekdays_by_default = () if added_dates else EVERY_WEEKDAY
     return ServiceDays(
-        weekdays=list_weekdays(flags) if flags else weekdays_by_default,
+        weekdays=tuple(flags.list_weekdays()) if flags else weekdays_by_default,
         runs_on_holidays=flags.national_holidays if flags else None,
         added_dates=tuple(sorted(added_dates)),
         removed_dates=tuple(sorted(removed_dates)),

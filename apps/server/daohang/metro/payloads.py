@@ -5,10 +5,9 @@ from msgspec import field
 from daohang.rail.payloads import (
     LinePayload,
     LineStationPayload,
-    ServiceDayPayload,
     StationOfLinePayload,
 )
-from daohang.tdx.payloads import ClockTime, Payload, Timestamp
+from daohang.tdx.payloads import ClockTime, Payload, ServiceDayPayload, Timestamp
 
 
 class MetroLinePayload(LinePayload):

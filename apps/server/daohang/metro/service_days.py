@@ -3,7 +3,7 @@
 from collections.abc import Collection
 
 from daohang.clock import DAY_SEC, parse_service_time
-from daohang.rail.payloads import ServiceDayPayload
+from daohang.tdx.payloads import ServiceDayPayload
 from daohang.timetable.enums import Operator, qualify_id
 from daohang.timetable.models import ServiceRow
 

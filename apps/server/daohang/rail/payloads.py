@@ -4,7 +4,7 @@ from datetime import date
 
 from msgspec import field
 
-from daohang.tdx.payloads import ClockTime, Name, Payload, Position, Timestamp
+from daohang.tdx.payloads import ClockTime, Name, Payload, Position, ServiceDayPayload, Timestamp
 
 
 class StationPayload(Payload):
@@ -49,25 +49,6 @@ class TrainInfoPayload(Payload):
     suspended_flag: int = 0
     # Text for TRA; THSR sends an object, usually empty.
     note: str | dict[str, str | None] | None = None
-
-
-class ServiceDayPayload(Payload):
-    monday: bool = False
-    tuesday: bool = False
-    wednesday: bool = False
-    thursday: bool = False
-    friday: bool = False
-    saturday: bool = False
-    sunday: bool = False
-    national_holidays: bool = False
-
-    def list_weekdays(self) -> list[int]:
-        """Return the flagged weekdays; 0 is Monday."""
-        flags = (
-            *(self.monday, self.tuesday, self.wednesday, self.thursday, self.friday),
-            *(self.saturday, self.sunday),
-        )
-        return [weekday for weekday, flag in enumerate(flags) if flag]
 
 
 class TrainTimetablePayload(Payload):

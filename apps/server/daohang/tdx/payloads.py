@@ -35,6 +35,26 @@ class Position(Payload):
     lon: float = msgspec.field(name="PositionLon")
 
 
+class ServiceDayPayload(Payload):
+    monday: bool = False
+    tuesday: bool = False
+    wednesday: bool = False
+    thursday: bool = False
+    friday: bool = False
+    saturday: bool = False
+    sunday: bool = False
+    # Bus schedules omit it.
+    national_holidays: bool | None = None
+
+    def list_weekdays(self) -> list[int]:
+        """Return the flagged weekdays; 0 is Monday."""
+        flags = (
+            *(self.monday, self.tuesday, self.wednesday, self.thursday, self.friday),
+            *(self.saturday, self.sunday),
+        )
+        return [weekday for weekday, flag in enumerate(flags) if flag]
+
+
 @dataclass(frozen=True)
 class DecodedRows(Generic[RowT]):
     rows: list[RowT]

@@ -6,9 +6,8 @@ from itertools import combinations
 
 from daohang.clock import parse_service_time
 from dev.fake_tdx.bus_patterns import FakePattern, FakeRoute, Period
-from dev.fake_tdx.wire import Row, format_clock_time, format_name, format_shape
+from dev.fake_tdx.wire import WEEKDAY_NAMES, Row, format_clock_time, format_name, format_shape
 
-WEEKDAY_NAMES = ("Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday")
 SECTION_AMOUNT = 15
 COACH_AMOUNT_PER_MIN = 2
 

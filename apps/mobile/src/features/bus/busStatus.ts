@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 
 import type { Schemas } from '../../api/client';
 import { joinPhrases } from '../../i18n/names';
+import { formatRange } from '../../time/format';
 import {
   formatClockTime,
   getCalendarDaysBetween,
@@ -73,7 +74,7 @@ export function getBusStatus(estimate: BusEstimate | undefined, nowMs: number): 
 
 export function formatHeadway(t: TFunction, headway: Schemas['BusHeadway']): string {
   const { minHeadwayMin: min, maxHeadwayMin: max } = headway;
-  return t('bus.headway', { minutes: min === max ? min : `${min}–${max}` });
+  return t('bus.headway', { minutes: formatRange(min, max) });
 }
 
 /** The scheduled time, dated if it is past midnight, or else the headway. */

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Schemas } from '../../api/client';
 import { getName } from '../../i18n/names';
+import { formatRange } from '../../time/format';
 import { MINUTE_MS, toMs } from '../../time/time';
 
 export type MetroService = Schemas['MetroService'];
@@ -72,6 +73,6 @@ export function formatServiceTitle(t: TFunction, service: MetroService): string 
 export function formatHeadway(t: TFunction, headway: Schemas['MetroHeadway']): string {
   const { minMinutes, maxMinutes } = headway;
   return t('metro.headway', {
-    minutes: minMinutes === maxMinutes ? minMinutes : `${minMinutes}–${maxMinutes}`,
+    minutes: formatRange(minMinutes, maxMinutes),
   });
 }

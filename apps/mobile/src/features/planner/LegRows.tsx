@@ -13,7 +13,7 @@ import { StatusPill } from '../../components/StatusPill';
 import { StopTimelineRow } from '../../components/StopTimeline';
 import { formatDistance } from '../../geo/distance';
 import { joinDetails } from '../../i18n/names';
-import { formatDuration } from '../../time/format';
+import { formatDuration, formatRange } from '../../time/format';
 import { formatClockTime } from '../../time/time';
 import { getStreetModeIcon } from './modeIcons';
 import { formatStreetLeg } from './planText';
@@ -56,7 +56,7 @@ export function PlanStopRow({
 }
 
 function formatHeadway(t: TFunction, { min, max }: Schemas['HeadwayRange']): string {
-  return t('planner.headway', { minutes: min === max ? min : `${min}–${max}` });
+  return t('planner.headway', { minutes: formatRange(min, max) });
 }
 
 interface TransferProps {
