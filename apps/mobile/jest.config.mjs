@@ -37,4 +37,9 @@ function createProject(platform) {
 // Transit times must not depend on the phone's zone, so the tests run in a distant one.
 process.env.TZ = 'America/Los_Angeles';
 
-export default { projects: [createProject('ios'), createProject('android')], testTimeout: 60_000 };
+export default {
+  projects: [createProject('ios'), createProject('android')],
+  testTimeout: 60_000,
+  // Each screen suite loads the whole app, and a worker never frees it.
+  workerIdleMemoryLimit: '1500MB',
+};
