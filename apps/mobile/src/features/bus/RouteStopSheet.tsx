@@ -76,6 +76,7 @@ export function RouteStopSheet(props: Props): ReactElement {
         stopId={stopId}
         patternId={patternId}
         onDone={onClose}
+        onSearch={() => navigation.push('Search')}
       />
     </Sheet>
   );
