@@ -75,7 +75,8 @@ export function TransferRow({ streetLeg, nextLeg, followsRide }: TransferProps):
   const risk = isTimedConnection ? getTransferRisk(waitMin) : 'safe';
   const text = joinDetails(t, [
     streetLeg && formatStreetLeg(t, streetLeg),
-    streetLeg && t('planner.approximately', { value: formatDistance(t, streetLeg.distanceM) }),
+    !!streetLeg?.distanceM &&
+      t('planner.approximately', { value: formatDistance(t, streetLeg.distanceM) }),
     (waitMin > 0 || !streetLeg) &&
       t('planner.wait', { duration: formatDuration(t, Math.max(waitMin, 0)) }),
   ]);

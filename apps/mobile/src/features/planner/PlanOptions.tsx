@@ -56,8 +56,13 @@ export function PlanOptions({
     queryClient.setQueryData(getPlansKey(detailRequest), { data, receivedAtMs });
     onSelect(detailRequest);
   };
-  const firstArrivalMs = Math.min(...plans.map((plan) => toMs(plan.arriveAt)));
-  const lastDepartureMs = Math.max(...plans.map((plan) => toMs(plan.departAt)));
+  // A labelled alternative can lie beyond the page, and a walk can start at any time.
+  const pagePlans = plans.filter(
+    ({ legs, labels }) =>
+      legs.some((leg) => leg.ride) && (labels.length === 0 || labels.includes('fastest')),
+  );
+  const firstArrivalMs = Math.min(...pagePlans.map((plan) => toMs(plan.arriveAt)));
+  const lastDepartureMs = Math.max(...pagePlans.map((plan) => toMs(plan.departAt)));
   return (
     <>
       <DataStatusBanner query={query} />
@@ -67,7 +72,7 @@ export function PlanOptions({
       {plans.map((plan) => (
         <PlanCard key={plan.id} plan={plan} onPress={() => selectPlan(plan)} />
       ))}
-      {plans.some((plan) => plan.legs.some((leg) => leg.ride)) && (
+      {pagePlans.length > 0 && (
         <Row wraps>
           <ActionButton
             variant="secondary"

@@ -175,3 +175,16 @@ test('a shared plan holds no coordinates', async () => {
     'Mon, Mar 8 · 08:10 – 09:20 · Direct\n08:10 Local 123 · Taipei → Hsinchu',
   );
 });
+
+test('Later continues from the last regular option, not from a labelled alternative', async () => {
+  const cheapest = {
+    ...buildPlan([buildLeg('08:50', '11:00')]),
+    id: 'plan-2',
+    labels: ['cheapest'],
+  };
+  const api = await openPlanner(buildPlanResults([buildPlan(), cheapest]));
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Later' }));
+
+  expect(getLastPlanParams(api).get('departAt')).toBe('2027-03-08T08:11:00+08:00');
+});
