@@ -72,9 +72,7 @@ export function FavoriteTile<Data extends LiveResponse>({
       <Touchable onPress={onPress} style={styles.content}>
         <Row wraps style={styles.title}>
           {badge}
-          <AppText variant="title" style={styles.name}>
-            {title}
-          </AppText>
+          <AppText variant="title">{title}</AppText>
         </Row>
         {renderBody()}
       </Touchable>
@@ -86,7 +84,5 @@ const styles = StyleSheet.create({
   card: { flex: 1 },
   content: { flexGrow: 1, minHeight: 116, padding: 14 },
   title: { marginBottom: 6 },
-  // The name stays beside a badge that leaves it this much room.
-  name: { flexGrow: 1, flexBasis: 80 },
   skeleton: { gap: SPACING.sm },
 });
