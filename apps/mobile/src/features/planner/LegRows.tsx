@@ -69,10 +69,7 @@ interface TransferProps {
 export function TransferRow({ streetLeg, nextLeg, followsRide }: TransferProps): ReactElement {
   const { t } = useTranslation();
   const waitMin = nextLeg?.waitMin ?? 0;
-  // Missing a metro or a frequent bus costs only a few minutes.
-  const isTimedConnection =
-    followsRide && nextLeg?.ride && nextLeg.mode !== 'metro' && !nextLeg.ride.headwayMin;
-  const risk = isTimedConnection ? getTransferRisk(waitMin) : 'safe';
+  const risk = followsRide && nextLeg?.ride ? getTransferRisk(waitMin) : 'safe';
   const text = joinDetails(t, [
     streetLeg && formatStreetLeg(t, streetLeg),
     !!streetLeg?.distanceM &&

@@ -12,6 +12,7 @@ import { Row } from '../../components/Row';
 import { StatusPill } from '../../components/StatusPill';
 import { Touchable } from '../../components/Touchable';
 import { getName, joinDetails, joinPhrases } from '../../i18n/names';
+import { useIsLargeText } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { formatClockTime } from '../../time/time';
 import {
@@ -39,6 +40,7 @@ export function PairRow({
   onSelectRide,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const isStacked = useIsLargeText();
   const [firstRide] = plan.rides;
   const directRide = plan.rides.length === 1 ? firstRide : undefined;
   const timeColor = hasDeparted ? 'onSurfaceVariant' : 'onSurface';
@@ -65,17 +67,26 @@ export function PairRow({
         onPress={() => (directRide ? onSelectRide(directRide) : onToggle())}
         style={styles.row}
       >
-        <Row wraps>
-          <AppText variant="time" color={timeColor}>
-            {formatClockTime(plan.departAt)}
-          </AppText>
-          <DashedLeader />
-          <AppText variant="caption">{formatSpanDuration(t, plan)}</AppText>
-          <DashedLeader />
-          <AppText variant="time" color={timeColor}>
-            {formatClockTime(plan.arriveAt)}
-          </AppText>
-        </Row>
+        {isStacked ? (
+          <Row wraps>
+            <AppText variant="time" color={timeColor}>
+              {formatTimeSpan(plan)}
+            </AppText>
+            <AppText variant="caption">{formatSpanDuration(t, plan)}</AppText>
+          </Row>
+        ) : (
+          <Row>
+            <AppText variant="time" color={timeColor}>
+              {formatClockTime(plan.departAt)}
+            </AppText>
+            <DashedLeader />
+            <AppText variant="caption">{formatSpanDuration(t, plan)}</AppText>
+            <DashedLeader />
+            <AppText variant="time" color={timeColor}>
+              {formatClockTime(plan.arriveAt)}
+            </AppText>
+          </Row>
+        )}
         <Row isSpread wraps>
           <Row wraps gap="xs" style={styles.badges}>
             {plan.rides.map((ride, index) => (
