@@ -12,6 +12,7 @@ const VARIANTS = {
     settings: { language: 'zh-Hant', theme: 'dark', textScale: 2 },
   },
   'zh-tablet': { width: 1180, height: 820, settings: { language: 'zh-Hant', theme: 'light' } },
+  'en-tablet': { width: 1180, height: 820, settings: { language: 'en', theme: 'dark' } },
 };
 const SETTLE_MS = 500;
 
