@@ -43,12 +43,25 @@ async function listKeys(prefix: string): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
+function getIndexKey(startedAt: string): string {
+  return INDEX_PREFIX + toTaipeiMoment(startedAt).format('YYYY-MM');
+}
+
+/** An unreadable index is rebuilt from its month's records, which hold everything in it. */
+async function readIndex(key: string): Promise<HistorySummary[]> {
+  const [summaries] = await readValues<HistorySummary[]>([key]);
+  if (Array.isArray(summaries)) return summaries;
+  if ((await AsyncStorage.getItem(key)) === null) return [];
+  const records = await readValues<HistoryRecord>(await listKeys(RECORD_PREFIX));
+  return records.filter(({ startedAt }) => getIndexKey(startedAt) === key).map(summarizeRecord);
+}
+
 async function replaceSummary(
   { id, startedAt }: Pick<HistorySummary, 'id' | 'startedAt'>,
   replacements: HistorySummary[],
 ): Promise<void> {
-  const key = INDEX_PREFIX + toTaipeiMoment(startedAt).format('YYYY-MM');
-  const [summaries = []] = await readValues<HistorySummary[]>([key]);
+  const key = getIndexKey(startedAt);
+  const summaries = await readIndex(key);
   const others = summaries.filter((summary) => summary.id !== id);
   await AsyncStorage.setItem(key, JSON.stringify([...others, ...replacements]));
 }
@@ -79,7 +92,7 @@ export function deleteAllRecords(): Promise<boolean> {
 /** Newest first. */
 export async function loadSummaries(): Promise<HistorySummary[]> {
   await useHistoryWrites.getState().lastWrite;
-  const indexes = await readValues<HistorySummary[]>(await listKeys(INDEX_PREFIX));
+  const indexes = await Promise.all((await listKeys(INDEX_PREFIX)).map(readIndex));
   return indexes.flat().sort((first, second) => toMs(second.startedAt) - toMs(first.startedAt));
 }
 
