@@ -1,4 +1,4 @@
-"""Groups the stops that several sources publish for one place on the street."""
+"""Groups the stops that several sources publish for one street location."""
 
 from collections.abc import Mapping
 from dataclasses import dataclass

@@ -9,7 +9,7 @@ const BUS_STOP_RADIUS_M = 40;
 // Where a route has no shape its path is a straight line, from which the real one strays.
 const MIN_OFF_PATH_LIMIT_M = 300;
 const OFF_PATH_LIMIT_SHARE = 0.2;
-// Where a route passes one place twice, a minute of schedule difference weighs as much as 12 m.
+// Where a route passes one position twice, a minute of schedule difference weighs as much as 12 m.
 const COST_M_PER_MS = 0.0002;
 const MIN_VEHICLE_SPEED_KMH = 12;
 
@@ -17,7 +17,7 @@ interface FixMatch {
   /** The stop at which the rider is, or the last one passed. */
   stopIndex: number;
   isAtStop: boolean;
-  /** When the timetable has the vehicle at this place. */
+  /** When the timetable has the vehicle at this position. */
   timetableMs: number;
 }
 
